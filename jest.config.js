@@ -1,0 +1,47 @@
+// A zone with daylight saving time, so that local-time assertions are reproducible.
+process.env.TZ = 'America/New_York';
+
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  roots: ['app', 'src', 'dev', 'test'].map((directory) => `<rootDir>/${directory}`),
+  modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx', '**/src/services/device/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  // The first render in a worker transforms React Native, which is slow on a cold cache.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/src/services/device/**'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
