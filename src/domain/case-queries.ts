@@ -1,0 +1,115 @@
+import type { ArrestCase, ChecklistKey } from './arrest-case';
+import { PHASE_EVENT_TYPES, hasEventType } from './case-event';
+import type { CaseEvent, Drug, EventType, Rhythm } from './case-event';
+import { CAUSE_CODES } from './causes';
+import type { CauseAssessment } from './causes';
+import type { Patient } from './patient';
+
+export type CasePhase = 'cpr' | 'post_rosc' | 'closed';
+
+export interface Dose {
+  drug: Drug;
+  doseMg: number | null;
+  atMs: number;
+}
+
+/** Returns the events of the given types in chronological order. */
+export function getEvents<Type extends EventType>(
+  arrestCase: ArrestCase,
+  ...types: readonly Type[]
+): (CaseEvent & CaseEvent<Type>)[] {
+  return arrestCase.events.filter((event) => hasEventType(event, ...types));
+}
+
+/** Returns the doses of the given drugs in chronological order. */
+export function getDoses(arrestCase: ArrestCase, ...drugs: readonly Drug[]): Dose[] {
+  return getEvents(arrestCase, 'drug').flatMap(({ detail, atMs }) =>
+    detail.drug !== 'other' && drugs.includes(detail.drug)
+      ? [{ drug: detail.drug, doseMg: detail.doseMg, atMs }]
+      : [],
+  );
+}
+
+export function getLastEpinephrineAtMs(arrestCase: ArrestCase): number | null {
+  return getDoses(arrestCase, 'epinephrine').at(-1)?.atMs ?? null;
+}
+
+export function getPatient(arrestCase: ArrestCase): Patient {
+  return getEvents(arrestCase, 'patient').at(-1)?.detail.patient ?? arrestCase.initialPatient;
+}
+
+export function getFirstRhythm(arrestCase: ArrestCase): Rhythm | null {
+  return getEvents(arrestCase, 'rhythm').at(0)?.detail.rhythm ?? null;
+}
+
+export function getLastRhythm(arrestCase: ArrestCase): Rhythm | null {
+  const detail = getEvents(arrestCase, 'rhythm', 'rearrest').at(-1)?.detail;
+  // A rhythm from before a re-arrest no longer describes the patient.
+  return detail?.type === 'rhythm' ? detail.rhythm : null;
+}
+
+/** Returns the final ROSC or the termination, or `null` during CPR. */
+export function getEndEvent(arrestCase: ArrestCase): CaseEvent | null {
+  const event = getEvents(arrestCase, ...PHASE_EVENT_TYPES).at(-1);
+  return event && event.detail.type !== 'rearrest' ? event : null;
+}
+
+export function getPhase(arrestCase: ArrestCase): CasePhase {
+  if (arrestCase.status !== 'active') return 'closed';
+  return getEndEvent(arrestCase) ? 'post_rosc' : 'cpr';
+}
+
+/** Returns the time of the latest event, and at least the time the case was started. */
+export function getLastActivityAtMs(arrestCase: ArrestCase): number {
+  return Math.max(arrestCase.createdAtMs, arrestCase.events.at(-1)?.atMs ?? 0);
+}
+
+/** Returns `null` during CPR. A closed case whose end event is unreadable ends at its last event. */
+export function getEndedAtMs(arrestCase: ArrestCase): number | null {
+  const endEvent = getEndEvent(arrestCase);
+  if (endEvent) return endEvent.atMs;
+  return arrestCase.status === 'active' ? null : getLastActivityAtMs(arrestCase);
+}
+
+/** Returns the most recently entered readable event, which need not be the latest in time. */
+export function getLastEnteredEvent(arrestCase: ArrestCase): CaseEvent | null {
+  let lastEntered: CaseEvent | null = null;
+  for (const event of arrestCase.events) {
+    if (event.detail.type === 'unreadable') continue;
+    if (!lastEntered || event.sequence > lastEntered.sequence) lastEntered = event;
+  }
+  return lastEntered;
+}
+
+/** Returns the case with only the events that precede `eventId`. */
+export function getCaseBeforeEvent(arrestCase: ArrestCase, eventId: string): ArrestCase {
+  const eventIndex = arrestCase.events.findIndex((event) => event.id === eventId);
+  return { ...arrestCase, events: arrestCase.events.slice(0, eventIndex) };
+}
+
+/** Returns all ten causes, in the order of `CAUSE_CODES`. */
+export function getCauseAssessments(arrestCase: ArrestCase): CauseAssessment[] {
+  const causeEvents = getEvents(arrestCase, 'cause');
+  return CAUSE_CODES.map((code) => {
+    const assessment: CauseAssessment = {
+      code,
+      status: 'not_assessed',
+      note: '',
+      updatedAtMs: null,
+    };
+    for (const { detail, atMs } of causeEvents) {
+      if (detail.code !== code) continue;
+      assessment.status = detail.status ?? assessment.status;
+      assessment.note = detail.note ?? assessment.note;
+      assessment.updatedAtMs = atMs;
+    }
+    return assessment;
+  });
+}
+
+/** Returns when the item was ticked. A tick from before the latest re-arrest does not count. */
+export function getChecklistDoneAtMs(arrestCase: ArrestCase, key: ChecklistKey): number | null {
+  const doneAtMs = arrestCase.checklistDoneAtMs[key] ?? null;
+  const rearrestAtMs = getEvents(arrestCase, 'rearrest').at(-1)?.atMs ?? 0;
+  return doneAtMs !== null && doneAtMs > rearrestAtMs ? doneAtMs : null;
+}
