@@ -17,7 +17,10 @@ export interface WriteQueueState {
   /** `true` from a failed write until the queue is empty. */
   hasFailed: boolean;
   enqueueWrite: (write: StorageWrite) => void;
-  /** Commits the pending writes now, without waiting for the backoff. Never rejects. */
+  /**
+   * Commits the pending writes now, without waiting for the backoff. Resolves once the queue is
+   * empty or a write has failed. Never rejects.
+   */
   flushWrites: () => Promise<void>;
 }
 
@@ -32,7 +35,7 @@ export interface WriteQueueListeners {
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
-function commitWrite(storage: Storage, write: StorageWrite): Promise<void> {
+async function commitWrite(storage: Storage, write: StorageWrite): Promise<void> {
   switch (write.operation) {
     case 'save_case':
       return storage.saveCase(write.change);
@@ -48,7 +51,7 @@ export function createWriteQueue(
   storage: Storage,
   listeners: WriteQueueListeners = {},
 ): WriteQueue {
-  let isFlushing = false;
+  let activeFlush: Promise<void> | null = null;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -68,21 +71,26 @@ export function createWriteQueue(
       listeners.onCommit?.(write);
     }
 
-    async function flushWrites(): Promise<void> {
-      const [write] = get().pendingWrites;
-      if (isFlushing || !write) return;
-      clearTimeout(retryTimeout);
-      isFlushing = true;
+    async function commitWritesFrom(write: StorageWrite): Promise<void> {
       try {
         await commitWrite(storage, write);
       } catch {
         scheduleRetry(write);
         return;
       } finally {
-        isFlushing = false;
+        activeFlush = null;
       }
       dequeueWrite(write);
       await flushWrites();
+    }
+
+    async function flushWrites(): Promise<void> {
+      const [write] = get().pendingWrites;
+      if (write && !activeFlush) {
+        clearTimeout(retryTimeout);
+        activeFlush = commitWritesFrom(write);
+      }
+      await activeFlush;
     }
 
     function enqueueWrite(write: StorageWrite): void {
