@@ -12,6 +12,8 @@ export interface CaseChange {
   changedAlerts: FiredAlert[];
   hasStartMoved: boolean;
   hasChecklistChanged: boolean;
+  /** Whether the case is closed before or after the change. */
+  affectsClosedCase: boolean;
 }
 
 function getNewItems<Item>(previousItems: readonly Item[], nextItems: readonly Item[]): Item[] {
@@ -30,5 +32,8 @@ export function getCaseChange(previousCase: ArrestCase | null, nextCase: ArrestC
     changedAlerts: getNewItems(previousCase?.firedAlerts ?? [], nextCase.firedAlerts),
     hasStartMoved: previousCase !== null && previousCase.startedAtMs !== nextCase.startedAtMs,
     hasChecklistChanged: previousCase?.checklistDoneAtMs !== nextCase.checklistDoneAtMs,
+    affectsClosedCase: [previousCase ?? nextCase, nextCase].some(
+      ({ status }) => status !== 'active',
+    ),
   };
 }

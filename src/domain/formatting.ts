@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 export type Unit = 'kg' | 'mg' | 'mL' | 'J';
 
-const MAX_DECIMAL_PLACES = 4;
+export const MAX_DECIMAL_PLACES = 6;
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
