@@ -1,0 +1,35 @@
+import { createStore } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { ScreenReader } from '@/services/device/interfaces';
+
+export interface ToastMessage {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface ToastState {
+  toast: ToastMessage | null;
+  /** Replaces the current toast. */
+  showToast: (toast: ToastMessage) => void;
+  dismissToast: () => void;
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+const TOAST_DURATION_MS = 8000;
+
+export function createToastStore(screenReader: ScreenReader): ToastStore {
+  let dismissTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  return createStore<ToastState>((set, get) => ({
+    toast: null,
+    showToast(toast) {
+      clearTimeout(dismissTimeout);
+      dismissTimeout = setTimeout(get().dismissToast, TOAST_DURATION_MS);
+      set({ toast });
+      screenReader.announceMessage(toast.message);
+    },
+    dismissToast: () => set({ toast: null }),
+  }));
+}
