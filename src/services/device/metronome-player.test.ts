@@ -61,6 +61,15 @@ describe('playback', () => {
     expect(player.nativeCallCount).toBe(expectedCallCount);
   });
 
+  test('sets loop again on a rate change, because replace can reset it', async () => {
+    const player = await setMetronome(OUTPUT);
+    player.loop = false;
+
+    await setMetronome({ ...OUTPUT, bpm: 120 });
+
+    expect(player.loop).toBe(true);
+  });
+
   test('keeps playing at volume 0 while muted', async () => {
     const player = await setMetronome(OUTPUT);
 
