@@ -27,6 +27,6 @@ export interface Storage {
   countClosedCases(): Promise<number>;
   /** Returns up to `limit` closed cases after `cursor`, newest first. Reads no events. */
   listClosedCases(limit: number, cursor: CaseCursor | null): Promise<CaseListItem[]>;
-  /** Returns one row per closed case. Reads no events. */
+  /** Returns one row per valid closed case, in no particular order. Reads no events. */
   listCaseSummaries(): Promise<CaseSummary[]>;
 }
