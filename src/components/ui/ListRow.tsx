@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LARGE_TARGET_SIZE, SPACING } from '@/theme';
+
+import { AppText } from './AppText';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Moves below the text when a large font leaves no room beside it. */
+  trailing?: ReactNode;
+  testID?: string;
+}
+
+/** The layout of one row of a card. Wrap it in a `Touchable` to make it a control. */
+export function ListRow({ title, subtitle, leading, trailing, testID }: ListRowProps): ReactNode {
+  return (
+    <View style={styles.row} testID={testID}>
+      {leading}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="neutral">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: LARGE_TARGET_SIZE,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+});
