@@ -1,6 +1,8 @@
 import type { Alert, AlertType, ArrestCase, FiredAlert } from './arrest-case';
 import { getLastEpinephrineAtMs, getPhase } from './case-queries';
 import type { CaseCommand } from './command';
+import { formatClockTime } from './formatting';
+import { ALERT_LABELS } from './labels';
 import { createSuccess } from './result';
 import { CYCLE_LENGTH_SEC, getCycleStartedAtMs } from './timers';
 import type { EpinephrineIntervals } from './timers';
@@ -43,6 +45,11 @@ export function getMissedAlerts(arrestCase: ArrestCase): FiredAlert[] {
   return arrestCase.firedAlerts
     .filter(({ isAcknowledged }) => !isAcknowledged)
     .sort((left, right) => left.deadlineAtMs - right.deadlineAtMs);
+}
+
+/** Returns "Rhythm check at 14:10:58". */
+export function describeAlert({ alertType, deadlineAtMs }: Alert): string {
+  return `${ALERT_LABELS[alertType]} at ${formatClockTime(deadlineAtMs)}`;
 }
 
 /** Records alerts so that they do not fire again, also after a restart. */

@@ -1,9 +1,18 @@
 import type { ChecklistKey, Outcome } from './arrest-case';
 import type { EventDetail } from './case-event';
-import { getEndEvent, getLastActivityAtMs, getPhase } from './case-queries';
+import {
+  getCauseAssessments,
+  getEndEvent,
+  getLastActivityAtMs,
+  getPatient,
+  getPhase,
+} from './case-queries';
 import { findStartTimeError } from './case-validation';
+import type { CauseCode, CauseStatus } from './causes';
 import type { CaseCommand } from './command';
 import { logEvents } from './event-commands';
+import { isSamePatient } from './patient';
+import type { Patient } from './patient';
 import { createFailure, createSuccess } from './result';
 
 const END_EVENT_DETAILS: Record<Outcome, EventDetail> = {
@@ -25,8 +34,34 @@ export function combineCommands(...commands: readonly CaseCommand[]): CaseComman
 
 export function moveStart(startedAtMs: number): CaseCommand {
   return (arrestCase) => {
+    if (startedAtMs === arrestCase.startedAtMs) return createSuccess(arrestCase);
     const message = findStartTimeError(arrestCase, startedAtMs);
     return message ? createFailure(message) : createSuccess({ ...arrestCase, startedAtMs });
+  };
+}
+
+/** Logs a change of patient type or weight, and nothing if neither differs. */
+export function changePatient(patient: Patient): CaseCommand {
+  return (arrestCase, context) =>
+    isSamePatient(patient, getPatient(arrestCase))
+      ? createSuccess(arrestCase)
+      : logEvents([{ type: 'patient', patient }])(arrestCase, context);
+}
+
+/** Logs a change to the status or the note of a cause, and nothing if the value is the same. */
+export function assessCause(
+  code: CauseCode,
+  change: { status: CauseStatus } | { note: string },
+): CaseCommand {
+  return (arrestCase, context) => {
+    const current = getCauseAssessments(arrestCase).find((assessment) => assessment.code === code);
+    const isUnchanged =
+      'status' in change
+        ? change.status === current?.status
+        : change.note.trim() === current?.note.trim();
+    return isUnchanged
+      ? createSuccess(arrestCase)
+      : logEvents([{ type: 'cause', code, ...change }])(arrestCase, context);
   };
 }
 

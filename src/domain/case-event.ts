@@ -67,6 +67,7 @@ export type EventDetail = z.infer<typeof eventDetailSchema>;
 /** `unreadable` represents a stored row that failed validation. It is never written. */
 type LoadedEventDetail = EventDetail | { type: 'unreadable' };
 export type EventType = LoadedEventDetail['type'];
+type EventDetailsByType = { [Detail in LoadedEventDetail as Detail['type']]: Detail };
 
 export interface CaseEvent<Type extends EventType = EventType> {
   id: string;
@@ -76,7 +77,7 @@ export interface CaseEvent<Type extends EventType = EventType> {
   sequence: number;
   atMs: number;
   editedAtMs: number | null;
-  detail: Extract<LoadedEventDetail, { type: Type }>;
+  detail: EventDetailsByType[Type];
 }
 
 /** The event types that stop or resume CPR. */
@@ -85,7 +86,7 @@ export const PHASE_EVENT_TYPES = ['rosc', 'rearrest', 'terminate'] as const;
 export function hasEventType<Type extends EventType>(
   event: CaseEvent,
   ...types: readonly Type[]
-): event is CaseEvent & CaseEvent<Type> {
+): event is CaseEvent<Type> {
   return types.some((type) => type === event.detail.type);
 }
 

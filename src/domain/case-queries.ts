@@ -17,7 +17,7 @@ export interface Dose {
 export function getEvents<Type extends EventType>(
   arrestCase: ArrestCase,
   ...types: readonly Type[]
-): (CaseEvent & CaseEvent<Type>)[] {
+): CaseEvent<Type>[] {
   return arrestCase.events.filter((event) => hasEventType(event, ...types));
 }
 

@@ -2,7 +2,7 @@ import type { ArrestCase } from './arrest-case';
 import { PHASE_EVENT_TYPES, hasEventType } from './case-event';
 import type { CaseEvent } from './case-event';
 import { getEndEvent, getEvents } from './case-queries';
-import { describeEvent } from './event-description';
+import { describeEventDetail } from './event-description';
 import { formatClockTime } from './formatting';
 
 // Each function returns a user-facing message, or `null` if the change is valid.
@@ -10,7 +10,7 @@ import { formatClockTime } from './formatting';
 const MAX_START_OFFSET_HOURS = 6;
 
 function quoteEvent(event: CaseEvent): string {
-  return `“${describeEvent(event)}” at ${formatClockTime(event.atMs)}`;
+  return `“${describeEventDetail(event.detail)}” at ${formatClockTime(event.atMs)}`;
 }
 
 /** Validates the time of `event`, which `arrestCase` already contains. */

@@ -30,7 +30,7 @@ function describeCause({ code, status, note }: CaseEvent<'cause'>['detail']): st
 }
 
 /** Returns the user-facing text of an event. `shockNumber` applies to shocks only. */
-export function describeEvent({ detail }: CaseEvent, shockNumber?: number): string {
+export function describeEventDetail(detail: CaseEvent['detail'], shockNumber?: number): string {
   switch (detail.type) {
     case 'rhythm':
       return `Rhythm: ${RHYTHM_LABELS[detail.rhythm]}`;
@@ -69,7 +69,7 @@ export function getTimelineItems({ events, startedAtMs }: ArrestCase): TimelineI
     if (event.detail.type === 'shock') shockCount += 1;
     return {
       event,
-      description: describeEvent(event, shockCount),
+      description: describeEventDetail(event.detail, shockCount),
       elapsedSec: getElapsedSec(startedAtMs, event.atMs),
     };
   });

@@ -38,3 +38,8 @@ export function formatAmount(value: number, unit: Unit): string {
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** Formats the initial text of a number field: empty for an unknown value. */
+export function formatInputValue(value: number | null): string {
+  return value === null ? '' : formatNumber(value);
+}

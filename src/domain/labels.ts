@@ -33,3 +33,6 @@ export const ALERT_LABELS: Record<AlertType, string> = {
   epinephrine_reminder: 'Epinephrine reminder',
   epinephrine_limit: 'Epinephrine limit',
 };
+
+export const DISCLAIMER_TEXT =
+  'ResusTempo keeps time and keeps the record. It does not replace training, local protocols, clinical judgment or qualified staff.';

@@ -30,7 +30,7 @@ export function getNextStep(
   const lastFinding = getEvents(currentArrest, 'rhythm', 'shock').at(-1)?.detail;
 
   if (cycle.urgency !== 'critical' && isShockPending(currentArrest, cycleStartedAtMs)) {
-    return { text: 'Shock', urgency: 'critical' };
+    return { text: 'Shock', urgency: 'warning' };
   }
   if (cycle.urgency === 'critical' || !lastFinding) {
     return { text: 'Check rhythm', urgency: cycle.urgency };

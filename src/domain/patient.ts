@@ -33,3 +33,16 @@ export function describePatient({ patientType, weightKg, isWeightEstimated }: Pa
   if (weightKg !== null) return `${typeLabel} · ${formatWeight(weightKg, isWeightEstimated)}`;
   return patientType === 'pediatric' ? `${typeLabel} · weight unknown` : typeLabel;
 }
+
+export function isSamePatient(left: Patient, right: Patient): boolean {
+  return (
+    left.patientType === right.patientType &&
+    left.weightKg === right.weightKg &&
+    left.isWeightEstimated === right.isWeightEstimated
+  );
+}
+
+/** Whether the patient is a child for whom no dose or energy can be calculated. */
+export function isWeightNeeded({ patientType, weightKg }: Patient): boolean {
+  return patientType === 'pediatric' && weightKg === null;
+}

@@ -1,9 +1,10 @@
 import type { ArrestCase } from './arrest-case';
-import { getEndedAtMs, getEvents } from './case-queries';
+import { getEndedAtMs, getEvents, getLastActivityAtMs } from './case-queries';
 import type { Settings } from './settings';
 
 export const CYCLE_LENGTH_SEC = 120;
 const CYCLE_WARNING_SEC = 15;
+const IDLE_CASE_SEC = 3600;
 const CYCLE_START_EVENT_TYPES = ['rhythm', 'cycle', 'rearrest'] as const;
 
 export type Urgency = 'normal' | 'warning' | 'critical';
@@ -60,4 +61,9 @@ export function getEpinephrineState(
   const elapsedSec = getElapsedSec(lastDoseAtMs, nowMs);
   if (elapsedSec >= epiMaxSec) return { elapsedSec, urgency: 'critical' };
   return { elapsedSec, urgency: elapsedSec >= epiReminderSec ? 'warning' : 'normal' };
+}
+
+/** Whether the case has had no event for so long that it was probably left running. */
+export function isCaseIdle(arrestCase: ArrestCase, nowMs: number): boolean {
+  return getElapsedSec(getLastActivityAtMs(arrestCase), nowMs) >= IDLE_CASE_SEC;
 }

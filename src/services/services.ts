@@ -2,6 +2,7 @@ import type { Clock } from './clock';
 import type {
   AppLifecycle,
   Audio,
+  BackButton,
   KeepAwake,
   Notifications,
   ScreenReader,
@@ -22,6 +23,7 @@ export interface Services {
   soundStatus: SoundStatusMonitor;
   keepAwake: KeepAwake;
   appLifecycle: AppLifecycle;
+  backButton: BackButton;
   screenReader: ScreenReader;
   diagnostics: Diagnostics;
 }

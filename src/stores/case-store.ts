@@ -18,6 +18,8 @@ import { getCaseQueryKey } from './saved-case-cache';
 
 export interface CaseState {
   activeCase: ArrestCase | null;
+  /** Returns the latest version of the active case or of a loaded closed case. */
+  findCase: (caseId: string) => ArrestCase | null;
   /** Does nothing while a case is active. */
   startCase: (patient: Patient) => void;
   /** Makes a stored case the active one. Does nothing while a case is active. */
@@ -58,6 +60,7 @@ export function createCaseStore(
 
     return {
       activeCase: null,
+      findCase,
       startCase(patient) {
         if (get().activeCase) return;
         clock.resetOffset();

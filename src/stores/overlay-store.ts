@@ -16,7 +16,8 @@ export interface OverlayState {
   overlay: Overlay | null;
   /** Replaces the current content. */
   openOverlay: (content: ReactElement) => void;
-  closeOverlay: () => void;
+  /** Returns `false` if the overlay was already closing, as on the second tap of a double tap. */
+  closeOverlay: () => boolean;
   /** Unmounts the content at once, without the closing phase. */
   removeOverlay: () => void;
 }
@@ -37,9 +38,10 @@ export function createOverlayStore(): OverlayStore {
     },
     closeOverlay() {
       const { overlay, removeOverlay } = get();
-      if (!overlay || overlay.isClosing) return;
+      if (!overlay || overlay.isClosing) return false;
       removeTimeout = setTimeout(removeOverlay, PRESS_GUARD_MS);
       set({ overlay: { ...overlay, isClosing: true } });
+      return true;
     },
     removeOverlay: () => set({ overlay: null }),
   }));

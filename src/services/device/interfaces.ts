@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 import type { Alert, AlertType } from '@/domain/arrest-case';
 import type { Settings } from '@/domain/settings';
 
@@ -69,4 +71,10 @@ export interface AppLifecycle {
 
 export interface ScreenReader {
   announceMessage(message: string): void;
+  focusElement(element: View): void;
+}
+
+export interface BackButton {
+  /** Consumes each press of Android's back button. The most recent listener receives it. */
+  subscribeToPress(listener: () => void): Unsubscribe;
 }

@@ -11,5 +11,6 @@ export function createScreenReader(): ScreenReader {
         AccessibilityInfo.announceForAccessibility(message);
       }
     },
+    focusElement: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
   };
 }

@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { WeightBanner } from '@/components/patient/WeightBanner';
+import { EventSheet } from '@/components/sheets/EventSheet';
+import { FieldMessage } from '@/components/ui/FieldMessage';
+import { FormField, LARGE_NUMBER_FIELD_PROPS } from '@/components/ui/FormField';
+import { Pill } from '@/components/ui/Pill';
+import { Segments } from '@/components/ui/Segments';
+import { getEnergyCaution } from '@/domain/amount-caution';
+import type { ArrestCase } from '@/domain/arrest-case';
+import { isShockableRhythm } from '@/domain/case-event';
+import type { CaseEvent } from '@/domain/case-event';
+import { getEvents, getLastRhythm, getPatient } from '@/domain/case-queries';
+import { formatAmount, formatInputValue } from '@/domain/formatting';
+import { energyInputSchema } from '@/domain/input-schemas';
+import { RHYTHM_LABELS } from '@/domain/labels';
+import { getEnergyPresets } from '@/domain/shock-energy';
+import { suggestNextShock } from '@/domain/treatment-queries';
+import { useEventForm } from '@/hooks/useEventForm';
+import { useSettings } from '@/hooks/useSettings';
+
+import { SuggestionPanel } from './SuggestionPanel';
+import { getConfirmLabel } from './confirm-label';
+
+const shockFormSchema = z.object({ joules: energyInputSchema });
+
+interface ShockSheetProps {
+  arrestCase: ArrestCase;
+  event?: CaseEvent<'shock'>;
+}
+
+export function ShockSheet({ arrestCase, event }: ShockSheetProps): ReactNode {
+  const eventForm = useEventForm(arrestCase, event);
+  const { priorCase, submitEvent } = eventForm;
+  const { adultShockJoules } = useSettings().settings;
+  const suggestion = suggestNextShock(priorCase, adultShockJoules);
+  const presets = getEnergyPresets(getPatient(priorCase), adultShockJoules);
+  const priorShocks = getEvents(priorCase, 'shock');
+  const previousJoules = priorShocks.at(-1)?.detail.joules ?? null;
+  const rhythm = getLastRhythm(priorCase);
+
+  const initialText = formatInputValue(event ? event.detail.joules : suggestion.joules);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(shockFormSchema),
+    mode: 'onTouched',
+    defaultValues: { joules: initialText },
+  });
+  const energyText = useWatch({ control, name: 'joules' });
+  const joules = energyInputSchema.safeParse(energyText).data;
+  const caution = joules ? getEnergyCaution(joules, suggestion, adultShockJoules) : null;
+
+  return (
+    <EventSheet
+      eventForm={eventForm}
+      title={`Shock ${priorShocks.length + 1}`}
+      accessory={
+        rhythm &&
+        isShockableRhythm(rhythm) && (
+          <Pill color="accent" label={`${RHYTHM_LABELS[rhythm]} · shockable`} />
+        )
+      }
+      isDirty={energyText !== initialText && !presets.some((preset) => preset.joules === joules)}
+      confirmLabel={getConfirmLabel(joules, 'J')}
+      onConfirm={handleSubmit((values) => submitEvent({ type: 'shock', ...values }))}
+    >
+      <FormField
+        {...LARGE_NUMBER_FIELD_PROPS}
+        control={control}
+        name="joules"
+        label="Energy in joules"
+        unit="J"
+        testID="energy-input"
+      />
+      {caution && <FieldMessage color="warning" message={caution} />}
+      {presets.length > 1 && (
+        <Segments
+          label="Energy presets"
+          options={presets.map((preset) => ({
+            value: preset.joules,
+            label: formatAmount(preset.joules, 'J'),
+            caption: preset.caption,
+          }))}
+          value={joules ?? null}
+          onChange={(presetJoules) =>
+            setValue('joules', formatInputValue(presetJoules), { shouldValidate: true })
+          }
+        />
+      )}
+      <SuggestionPanel
+        treatment="shock"
+        headline={
+          suggestion.joules === null
+            ? suggestion.formulaText
+            : `${formatAmount(suggestion.joules, 'J')} ${suggestion.isCapped ? '· maximum energy' : 'suggested'}`
+        }
+        details={[
+          suggestion.joules === null ? 'Weight unknown' : suggestion.formulaText,
+          previousJoules !== null && `previous shock ${formatAmount(previousJoules, 'J')}`,
+        ]}
+      />
+      {!event && energyText === '' && <WeightBanner arrestCase={arrestCase} />}
+    </EventSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+
+import type { ArrestCase } from '@/domain/arrest-case';
+import { getEndEvent, getPhase } from '@/domain/case-queries';
+import type { CaseCommand } from '@/domain/command';
+import { undoEventGroup } from '@/domain/event-commands';
+import type { Patient } from '@/domain/patient';
+import { useStores } from '@/providers/AppProvider';
+
+import { useCaseActions } from './useCaseActions';
+
+export function getActiveCasePath(activeCase: ArrestCase): '/live' | '/live/post-rosc' {
+  return getPhase(activeCase) === 'post_rosc' ? '/live/post-rosc' : '/live';
+}
+
+/** Opens the active case from a tab, with Home below it. */
+export function openActiveCase(activeCase: ArrestCase): void {
+  router.navigate('/');
+  router.navigate(getActiveCasePath(activeCase));
+}
+
+/** Returns a function that starts a case and opens the live screen. */
+export function useStartCase(): (patient: Patient) => void {
+  const { caseStore, toastStore } = useStores();
+  return (patient) => {
+    // A toast about the previous case must not appear in the new one.
+    toastStore.getState().dismissToast();
+    caseStore.getState().startCase(patient);
+    router.navigate('/live');
+  };
+}
+
+/** Returns a function that closes the active case with `command` and opens it above History. */
+export function useCloseCase(caseId: string): (command: CaseCommand) => void {
+  const { caseStore, toastStore } = useStores();
+  const { runCommand } = useCaseActions(caseId);
+
+  function offerUndoOfTermination(): void {
+    const closedCase = caseStore.getState().findCase(caseId);
+    const endEvent = closedCase && getEndEvent(closedCase);
+    if (endEvent?.detail.type !== 'terminate') return;
+    toastStore.getState().showToast({
+      message: 'Resuscitation terminated.',
+      action: { label: 'Undo', onPress: () => runCommand(undoEventGroup(endEvent.groupId)) },
+    });
+  }
+
+  return (command) => {
+    // The second tap of a double tap finds the case closed.
+    if (caseStore.getState().activeCase?.id !== caseId || !runCommand(command)) return;
+    offerUndoOfTermination();
+    router.navigate('/history');
+    router.push(`/case/${caseId}`);
+  };
+}
