@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { FigureRow, FigureTile } from '@/components/ui/FigureTile';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListRow } from '@/components/ui/ListRow';
+import { PATIENT_ICONS } from '@/components/patient/patient-icons';
+import type { ArrestCase } from '@/domain/arrest-case';
+import { getDoses, getEvents, getPatient } from '@/domain/case-queries';
+import { describeEventDetail } from '@/domain/event-description';
+import { formatAmount, formatClockTime, formatNumber } from '@/domain/formatting';
+import { DRUG_LABELS } from '@/domain/labels';
+import { describePatient } from '@/domain/patient';
+import { getAntiarrhythmicTotals } from '@/domain/treatment-queries';
+
+function describeLastShock(joules: number | null | undefined): string {
+  if (joules === undefined) return 'none given';
+  return joules === null ? 'given' : `last ${formatAmount(joules, 'J')}`;
+}
+
+function describeOtherTreatment(arrestCase: ArrestCase): string {
+  const descriptions = getEvents(arrestCase, 'procedure', 'drug')
+    .filter(({ detail }) => detail.type === 'procedure' || detail.drug === 'other')
+    .map(({ detail }) => describeEventDetail(detail));
+  return descriptions.join(' · ') || 'No procedures logged';
+}
+
+/** What the leader reads out at handover. */
+export function HandoverSummary({ arrestCase }: { arrestCase: ArrestCase }): ReactNode {
+  const patient = getPatient(arrestCase);
+  const shocks = getEvents(arrestCase, 'shock');
+  const epinephrineDoses = getDoses(arrestCase, 'epinephrine');
+  const lastDose = epinephrineDoses.at(-1);
+  const totals = getAntiarrhythmicTotals(arrestCase);
+
+  return (
+    <>
+      <FigureRow>
+        <FigureTile
+          label="Shocks"
+          value={String(shocks.length)}
+          caption={describeLastShock(shocks.at(-1)?.detail.joules)}
+        />
+        <FigureTile
+          label="Epinephrine"
+          value={String(epinephrineDoses.length)}
+          caption={lastDose ? `last at ${formatClockTime(lastDose.atMs)}` : 'none given'}
+        />
+        {totals.map(({ drug, doseCount, totalMg }) => (
+          <FigureTile
+            key={drug}
+            label={DRUG_LABELS[drug]}
+            value={formatNumber(totalMg ?? doseCount)}
+            caption={totalMg === null ? 'given, total unknown' : 'mg in total'}
+          />
+        ))}
+      </FigureRow>
+      <Card>
+        <ListRow
+          leading={<IconBadge icon={PATIENT_ICONS[patient.patientType]} color="neutral" />}
+          title={describePatient(patient)}
+          subtitle={describeOtherTreatment(arrestCase)}
+        />
+      </Card>
+    </>
+  );
+}
