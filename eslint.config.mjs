@@ -68,7 +68,8 @@ export default defineConfig(
     },
   },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  restrictImports(['index.ts', 'register-app.tsx', 'app/**', 'src/theme/**'], deviceApiPatterns),
+  restrictImports(['index.ts'], []),
+  restrictImports(['register-app.tsx', 'app/**', 'src/theme/**'], deviceApiPatterns),
   LAYERS.map(restrictLayerImports),
   {
     files: ['app/**', 'src/**'],
