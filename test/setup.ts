@@ -16,3 +16,15 @@ jest.mock('react-native-reanimated/mock', () => {
   };
 });
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+
+// Jest has no layout. This is the measurement mock of FlashList's `jestSetup`, which cannot be
+// imported: in 2.0.2 it also replaces `FlashList` with an export that does not exist.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ ...measureViewport(), height: 100 }),
+  };
+});

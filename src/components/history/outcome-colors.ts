@@ -1,0 +1,7 @@
+import type { Outcome } from '@/domain/arrest-case';
+import type { ColorRole } from '@/theme';
+
+export const OUTCOME_COLORS: Record<Outcome, ColorRole> = {
+  rosc: 'success',
+  terminated: 'neutral',
+};

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { CaseListOverrides } from '@/domain/case-history';
+import { getCaseListItem } from '@/domain/case-summary';
+import { useStores } from '@/providers/AppProvider';
+import type { StorageWrite, WriteQueueState } from '@/services/storage/write-queue';
+import { getPendingCases } from '@/stores/saved-case-cache';
+
+/** Ignores the writes of the active case, so that a tap on the live screen renders nothing here. */
+function getOverrides(writes: readonly StorageWrite[]): CaseListOverrides {
+  const pendingCases = getPendingCases(
+    writes.filter((write) => write.operation !== 'save_case' || write.change.affectsClosedCase),
+  );
+  return new Map(
+    [...pendingCases].map(([id, arrestCase]) => [id, arrestCase && getCaseListItem(arrestCase)]),
+  );
+}
+
+/**
+ * Returns the latest version of each closed case that had a queued write while the caller was
+ * mounted. An entry is kept after its commit, since the loaded pages are stale until their refetch.
+ */
+export function useCaseListOverrides(): CaseListOverrides {
+  const { writeQueue } = useStores();
+  const [overrides, setOverrides] = useState(() =>
+    getOverrides(writeQueue.getState().pendingWrites),
+  );
+
+  useEffect(
+    () =>
+      writeQueue.subscribe(({ pendingWrites }, previousState) => {
+        const newWrites = pendingWrites.slice(previousState.pendingWrites.length);
+        const newOverrides = getOverrides(newWrites);
+        if (newOverrides.size === 0) return;
+        setOverrides((previousOverrides) => new Map([...previousOverrides, ...newOverrides]));
+      }),
+    [writeQueue],
+  );
+
+  return overrides;
+}
+
+function selectUnsavedCaseIds({ hasFailed, pendingWrites }: WriteQueueState): string[] {
+  return hasFailed ? [...getOverrides(pendingWrites).keys()] : [];
+}
+
+/** Returns the IDs of the closed cases in and behind a failed write. */
+export function useUnsavedCaseIds(): readonly string[] {
+  return useStore(useStores().writeQueue, useShallow(selectUnsavedCaseIds));
+}
