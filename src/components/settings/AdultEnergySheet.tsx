@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { OptionCard, OptionGrid } from '@/components/ui/OptionCard';
@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { formatAmount } from '@/domain/formatting';
 import { ADULT_SHOCK_JOULES_OPTIONS } from '@/domain/settings';
 import { useSettings } from '@/hooks/useSettings';
+import { SPACING } from '@/theme';
 
 export function AdultEnergySheet(): ReactNode {
   const { settings, updateSettings } = useSettings();
@@ -16,7 +17,7 @@ export function AdultEnergySheet(): ReactNode {
         Match your defibrillator and local protocol. This energy is suggested for an adult’s first
         shock, and no suggestion for a child exceeds it.
       </AppText>
-      <View role="radiogroup" aria-label="Energy">
+      <View role="radiogroup" aria-label="Energy" style={styles.options}>
         <OptionGrid>
           {ADULT_SHOCK_JOULES_OPTIONS.map((adultShockJoules) => (
             <OptionCard
@@ -32,3 +33,7 @@ export function AdultEnergySheet(): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { paddingTop: SPACING.sm },
+});

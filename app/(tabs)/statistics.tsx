@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+export { StatisticsScreen as default } from '@/components/statistics/StatisticsScreen';
