@@ -38,8 +38,13 @@ export function getPatient(arrestCase: ArrestCase): Patient {
   return getEvents(arrestCase, 'patient').at(-1)?.detail.patient ?? arrestCase.initialPatient;
 }
 
+/** Returns the first rhythm of the arrest. The organized rhythm logged with a ROSC is not one. */
 export function getFirstRhythm(arrestCase: ArrestCase): Rhythm | null {
-  return getEvents(arrestCase, 'rhythm').at(0)?.detail.rhythm ?? null;
+  const roscGroupIds = getEvents(arrestCase, 'rosc').map(({ groupId }) => groupId);
+  const event = getEvents(arrestCase, 'rhythm').find(
+    ({ groupId }) => !roscGroupIds.includes(groupId),
+  );
+  return event?.detail.rhythm ?? null;
 }
 
 export function getLastRhythm(arrestCase: ArrestCase): Rhythm | null {

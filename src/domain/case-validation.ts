@@ -1,7 +1,7 @@
 import type { ArrestCase } from './arrest-case';
 import { PHASE_EVENT_TYPES, hasEventType } from './case-event';
 import type { CaseEvent } from './case-event';
-import { getEndEvent, getEvents } from './case-queries';
+import { getCaseBeforeEvent, getEndEvent, getEvents } from './case-queries';
 import { describeEventDetail } from './event-description';
 import { formatClockTime } from './formatting';
 
@@ -54,10 +54,15 @@ export function findPhaseMoveError(
   event: CaseEvent,
 ): string | null {
   if (!hasEventType(event, ...PHASE_EVENT_TYPES)) return null;
-  const previousIndex = getOrderedEvents(previousCase).findIndex(({ id }) => id === event.id);
-  const eventAtIndex = getOrderedEvents(nextCase)[previousIndex];
-  return eventAtIndex && eventAtIndex.id !== event.id
-    ? `This cannot move past ${quoteEvent(eventAtIndex)}. Change that entry first.`
+  const previousPredecessors = getOrderedEvents(getCaseBeforeEvent(previousCase, event.id));
+  const nextPredecessors = getOrderedEvents(getCaseBeforeEvent(nextCase, event.id));
+  const passedEvent = getOrderedEvents(previousCase).find(
+    ({ id }) =>
+      previousPredecessors.some((other) => other.id === id) !==
+      nextPredecessors.some((other) => other.id === id),
+  );
+  return passedEvent
+    ? `This cannot move past ${quoteEvent(passedEvent)}. Change that entry first.`
     : null;
 }
 

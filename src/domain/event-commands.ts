@@ -60,8 +60,13 @@ export function editEvent(
     if (!hasMoved && isSameDetail(detail, event.detail)) return createSuccess(arrestCase);
 
     const editedEvent = { ...event, atMs, detail, editedAtMs: nowMs };
-    const otherEvents = arrestCase.events.filter(({ id }) => id !== eventId);
-    const nextCase = { ...arrestCase, events: sortEvents([...otherEvents, editedEvent]) };
+    const events = arrestCase.events.map((other) => {
+      if (other === event) return editedEvent;
+      return hasMoved && isRhythmOfRosc(other, event)
+        ? { ...other, atMs, editedAtMs: nowMs }
+        : other;
+    });
+    const nextCase = { ...arrestCase, events: sortEvents(events) };
     if (!hasMoved) return createSuccess(nextCase);
 
     const message =
@@ -121,6 +126,16 @@ function insertEvents(
     currentCase = nextCase;
   }
   return createSuccess(currentCase);
+}
+
+/** A ROSC and the organized rhythm logged with it are one observation, so they move together. */
+function isRhythmOfRosc(rhythmEvent: CaseEvent, roscEvent: CaseEvent): boolean {
+  return (
+    roscEvent.detail.type === 'rosc' &&
+    rhythmEvent.detail.type === 'rhythm' &&
+    rhythmEvent.groupId === roscEvent.groupId &&
+    rhythmEvent.atMs === roscEvent.atMs
+  );
 }
 
 function getNextSequence({ events }: ArrestCase): number {

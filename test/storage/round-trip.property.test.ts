@@ -19,6 +19,10 @@ function filterEvents({ events }, ...types) {
 
 function getExpectedCaseRow(arrestCase) {
   const doses = arrestCase.events.filter(({ detail }) => detail.drug === 'epinephrine');
+  const roscGroupIds = filterEvents(arrestCase, 'rosc').map(({ groupId }) => groupId);
+  const arrestRhythms = filterEvents(arrestCase, 'rhythm').filter(
+    ({ groupId }) => !roscGroupIds.includes(groupId),
+  );
   const shocks = filterEvents(arrestCase, 'shock');
   const roscEvents = filterEvents(arrestCase, 'rosc');
   const hasPulse = roscEvents.length > filterEvents(arrestCase, 'rearrest').length;
@@ -35,7 +39,7 @@ function getExpectedCaseRow(arrestCase) {
     cycle_count: 1 + filterEvents(arrestCase, 'rhythm', 'cycle', 'rearrest').length,
     last_epi_at: formatEventTime(doses.at(-1)),
     duration_sec: arrestCase.status === 'active' ? null : calculateElapsedSec(arrestCase, endEvent),
-    first_rhythm: filterEvents(arrestCase, 'rhythm')[0]?.detail.rhythm ?? null,
+    first_rhythm: arrestRhythms[0]?.detail.rhythm ?? null,
     first_shock_sec: calculateElapsedSec(arrestCase, shocks[0]),
     first_epinephrine_sec: calculateElapsedSec(arrestCase, doses[0]),
     shock_count: shocks.length,
