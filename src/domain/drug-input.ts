@@ -116,12 +116,13 @@ export function getUpdatedDoseText(
   previousInput: DrugInput,
   nextInput: DrugInput,
 ): string {
-  const isSuggested = getSuggestedDoseTexts(arrestCase, previousInput).includes(
-    previousInput.doseText,
-  );
-  return isSuggested || nextInput.drug !== previousInput.drug
+  const { doseText } = previousInput;
+  const isOutdatedSuggestion =
+    getSuggestedDoseTexts(arrestCase, previousInput).includes(doseText) &&
+    !getSuggestedDoseTexts(arrestCase, nextInput).includes(doseText);
+  return isOutdatedSuggestion || nextInput.drug !== previousInput.drug
     ? getPrefilledDoseText(arrestCase, nextInput)
-    : previousInput.doseText;
+    : doseText;
 }
 
 function getPrefilledDoseText(arrestCase: ArrestCase, input: DrugInput): string {
