@@ -17,7 +17,7 @@ const UNIT_RULES: Record<InputUnit, { name: string; spellings: RegExp; decimalPl
 /** Maps what other keyboards type (full-width and Arabic-Indic digits) to ASCII, and trims. */
 export function normalizeDigits(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\u066b/g, '.')
     .replace(/[\u200b\u200e\u200f]/g, '')
@@ -44,7 +44,7 @@ export function parseDecimalInput(text: string, unit: InputUnit): Result<number 
   if (!/\d/.test(input)) return createFailure('Enter a number, using digits.');
 
   const { name, spellings, decimalPlaces } = UNIT_RULES[unit];
-  const typedUnit = /[a-zμ]\D*$/i.exec(input)?.[0] ?? '';
+  const typedUnit = /[a-zµμ]\D*$/i.exec(input)?.[0] ?? '';
   if (typedUnit && !spellings.test(typedUnit)) {
     return createFailure(`Enter ${name} (${unit}), not “${typedUnit}”.`);
   }
