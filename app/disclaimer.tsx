@@ -48,16 +48,7 @@ export default function DisclaimerRoute(): ReactNode {
   }
 
   return (
-    <Screen
-      footer={
-        <Button
-          variant="accent"
-          label="I understand"
-          onPress={acceptDisclaimer}
-          style={styles.acceptButton}
-        />
-      }
-    >
+    <Screen footer={<Button variant="accent" label="I understand" onPress={acceptDisclaimer} />}>
       <FormScrollView>
         <View style={styles.statement}>
           <Logo size={88} />
@@ -91,5 +82,4 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.md,
   },
-  acceptButton: { marginTop: SPACING.sm },
 });

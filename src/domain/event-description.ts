@@ -3,7 +3,8 @@ import type { CaseEvent } from './case-event';
 import { CAUSE_LABELS, CAUSE_STATUS_LABELS } from './causes';
 import { formatAmount } from './formatting';
 import { DRUG_LABELS, PROCEDURE_LABELS, RHYTHM_LABELS, ROUTE_LABELS } from './labels';
-import { describePatient } from './patient';
+import { formatWeight } from './patient';
+import type { Patient } from './patient';
 import { getElapsedSec } from './timers';
 
 export interface TimelineItem {
@@ -29,6 +30,12 @@ function describeCause({ code, status, note }: CaseEvent<'cause'>['detail']): st
   return `${CAUSE_LABELS[code]}: ${changes.join(' · ') || 'note removed'}`;
 }
 
+function describePatientChange({ patientType, weightKg, isWeightEstimated }: Patient): string {
+  if (weightKg !== null)
+    return `Weight ${formatWeight(weightKg, isWeightEstimated)} · ${patientType}`;
+  return patientType === 'adult' ? 'Adult patient' : 'Weight unknown · pediatric';
+}
+
 /** Returns the user-facing text of an event. `shockNumber` applies to shocks only. */
 export function describeEventDetail(detail: CaseEvent['detail'], shockNumber?: number): string {
   switch (detail.type) {
@@ -48,7 +55,7 @@ export function describeEventDetail(detail: CaseEvent['detail'], shockNumber?: n
     case 'note':
       return detail.text;
     case 'patient':
-      return `Patient: ${describePatient(detail.patient)}`;
+      return describePatientChange(detail.patient);
     case 'cycle':
       return 'Cycle restarted';
     case 'rosc':

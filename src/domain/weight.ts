@@ -24,19 +24,19 @@ export type TapeZone = (typeof TAPE_ZONES)[number];
 
 const TYPICAL_WEIGHTS = [
   { weightKg: 3.5, description: 'a newborn' },
-  { weightKg: 5, description: 'an infant of about 3 months' },
-  { weightKg: 7, description: 'an infant of about 6 months' },
-  { weightKg: 10, description: 'a child of about 1 year' },
-  { weightKg: 12, description: 'a child of about 2 years' },
-  { weightKg: 14, description: 'a child of about 3 years' },
-  { weightKg: 16, description: 'a child of about 4 years' },
-  { weightKg: 18, description: 'a child of about 5 years' },
-  { weightKg: 20, description: 'a child of about 6 years' },
-  { weightKg: 23, description: 'a child of about 7 years' },
-  { weightKg: 26, description: 'a child of about 8 years' },
-  { weightKg: 30, description: 'a child of about 10 years' },
-  { weightKg: 38, description: 'a child of about 12 years' },
-  { weightKg: 50, description: 'a child of about 14 years' },
+  { weightKg: 5, description: 'a 3-month-old' },
+  { weightKg: 7, description: 'a 6-month-old' },
+  { weightKg: 10, description: 'a 1-year-old' },
+  { weightKg: 12, description: 'a 2-year-old' },
+  { weightKg: 14, description: 'a 3-year-old' },
+  { weightKg: 16, description: 'a 4-year-old' },
+  { weightKg: 18, description: 'a 5-year-old' },
+  { weightKg: 20, description: 'a 6-year-old' },
+  { weightKg: 23, description: 'a 7-year-old' },
+  { weightKg: 26, description: 'an 8-year-old' },
+  { weightKg: 30, description: 'a 10-year-old' },
+  { weightKg: 38, description: 'a 12-year-old' },
+  { weightKg: 50, description: 'a 14-year-old' },
 ];
 
 export function estimateWeightKg({ minKg, maxKg }: TapeZone): number {

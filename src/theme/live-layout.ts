@@ -10,6 +10,7 @@ export interface LiveLayout {
   ringSize: number;
   epinephrineRowHeight: number;
   treatmentRowHeight: number;
+  protocolNoteHeight: number;
   logButtonWidth: number;
   quickButtonHeight: number;
   timelineRowHeight: number;
@@ -18,9 +19,16 @@ export interface LiveLayout {
 const SMALLEST_WIDTH = 360;
 const WIDE_MARGIN_FROM_WIDTH = 390;
 const COMPACT_BELOW_HEIGHT = 700;
+/** Reached by a 640-point screen with Android's three-button navigation bar. */
+const MINIMAL_BELOW_HEIGHT = 584;
 const MAX_FONT_SCALE = 1.3;
 /** The height that the rows take at a font scale of 1, which grows with that scale. */
 const SCALED_ROWS_HEIGHT = 320;
+const ROW_HEIGHTS = {
+  minimal: { epinephrine: 76, treatment: 56, protocolNote: 16, quickButton: 54 },
+  compact: { epinephrine: 82, treatment: 58, protocolNote: 20, quickButton: 56 },
+  regular: { epinephrine: 86, treatment: 60, protocolNote: 24, quickButton: 60 },
+};
 const RING_SIZE = { compact: 136, min: 156, max: 220 };
 /** The controls beside the ring need this width. */
 const CONTROL_COLUMN_WIDTH = 180;
@@ -37,6 +45,8 @@ export function getLiveLayout(
   const width = Math.min(windowWidth, MAX_CONTENT_WIDTH);
   const spareHeight = safeHeight - COMPACT_BELOW_HEIGHT;
   const isCompact = spareHeight < 0;
+  const isMinimal = safeHeight < MINIMAL_BELOW_HEIGHT;
+  const heights = isCompact ? ROW_HEIGHTS[isMinimal ? 'minimal' : 'compact'] : ROW_HEIGHTS.regular;
   const margin = width < WIDE_MARGIN_FROM_WIDTH ? SPACING.md : SPACING.lg;
   const fittingScale = Math.min(width / SMALLEST_WIDTH, 1 + spareHeight / SCALED_ROWS_HEIGHT);
   const maxFontScale = clampValue(fittingScale, 1, MAX_FONT_SCALE);
@@ -54,10 +64,11 @@ export function getLiveLayout(
     ringSize: isCompact
       ? RING_SIZE.compact
       : clampValue(fittingRingSize, RING_SIZE.min, RING_SIZE.max),
-    epinephrineRowHeight: (isCompact ? 76 : 86) * scale,
-    treatmentRowHeight: (isCompact ? 56 : 58) * scale,
+    epinephrineRowHeight: heights.epinephrine * scale,
+    treatmentRowHeight: heights.treatment * scale,
+    protocolNoteHeight: heights.protocolNote * scale,
     logButtonWidth: 110 * clampValue(width / SMALLEST_WIDTH, 1, MAX_FONT_SCALE),
-    quickButtonHeight: (isCompact ? 54 : 62) * scale,
+    quickButtonHeight: heights.quickButton * scale,
     timelineRowHeight: Math.ceil((MIN_TARGET_SIZE + 1) * scale),
   };
 }

@@ -17,23 +17,27 @@ import { QuickButtons } from './QuickButtons';
 import { TopBar } from './TopBar';
 
 export function LiveScreen({ arrestCase }: { arrestCase: ArrestCase }): ReactNode {
-  const { margin, gap, maxFontScale } = useLiveLayout();
+  const { margin, gap, maxFontScale, protocolNoteHeight } = useLiveLayout();
   return (
     <ScreenFrame>
       <MaxFontScaleContext value={maxFontScale}>
         <View style={[styles.content, { paddingHorizontal: margin }]}>
-          <View style={{ gap, paddingBottom: gap }}>
+          <View style={{ gap }}>
             <TopBar arrestCase={arrestCase} />
             <CyclePanel arrestCase={arrestCase} />
             <EpinephrineRow arrestCase={arrestCase} />
             <ShockRow arrestCase={arrestCase} />
             <AntiarrhythmicRow arrestCase={arrestCase} />
-            <AppText variant="caption" color="neutral" style={styles.protocolNote}>
+          </View>
+          <View style={[styles.protocolNote, { height: protocolNoteHeight }]}>
+            <AppText variant="caption" color="neutral">
               Suggested values: check local protocol.
             </AppText>
-            <QuickButtons arrestCase={arrestCase} />
           </View>
-          <LiveTimeline arrestCase={arrestCase} />
+          <View style={[styles.content, { gap }]}>
+            <QuickButtons arrestCase={arrestCase} />
+            <LiveTimeline arrestCase={arrestCase} />
+          </View>
           <LiveNotices arrestCase={arrestCase} />
         </View>
       </MaxFontScaleContext>
@@ -43,5 +47,5 @@ export function LiveScreen({ arrestCase }: { arrestCase: ArrestCase }): ReactNod
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  protocolNote: { alignSelf: 'flex-end', marginVertical: -SPACING.xs, marginRight: SPACING.xs },
+  protocolNote: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: SPACING.xs },
 });

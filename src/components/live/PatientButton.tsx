@@ -25,6 +25,8 @@ export function PatientButton({ arrestCase }: { arrestCase: ArrestCase }): React
   const isChild = patientType === 'pediatric';
   const color = isChild ? 'pediatric' : 'primary';
   const typeLabel = isChild ? 'Child' : 'Adult';
+  const weightText = weightKg === null ? '? kg' : formatAmount(weightKg, 'kg');
+  const hasRoomForIcon = !isWeightEstimated && weightText.length <= '102.5 kg'.length;
 
   return (
     <Touchable
@@ -33,14 +35,14 @@ export function PatientButton({ arrestCase }: { arrestCase: ArrestCase }): React
       style={[styles.button, isChild && styles.childButton, { width: logButtonWidth }]}
       testID="open-patient"
     >
-      {!isWeightEstimated && <Icon icon={PATIENT_ICONS[patientType]} color={color} />}
+      {hasRoomForIcon && <Icon icon={PATIENT_ICONS[patientType]} color={color} />}
       {isChild || weightKg !== null ? (
         <View style={styles.text}>
           <AppText variant="micro" color={color}>
             {isWeightEstimated ? `${typeLabel} · estimated` : typeLabel}
           </AppText>
           <AppText variant="heading" color={color} shrinksToFit>
-            {weightKg === null ? '? kg' : formatAmount(weightKg, 'kg')}
+            {weightText}
           </AppText>
         </View>
       ) : (

@@ -42,7 +42,7 @@ export function PediatricWeightFields({
             autoFocus={autoFocus}
             testID="weight-input"
           />
-          <Footnote>{`${ageHint}Kilograms, not pounds.`}</Footnote>
+          {patient && <Footnote>{`${ageHint}Kilograms, not pounds.`}</Footnote>}
         </>
       ) : (
         <>

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatClockTime } from '@/domain/formatting';
@@ -21,18 +20,12 @@ export function ChecklistRow({
   return (
     <ListRow
       title={title}
+      titleNote={isDone ? `at ${formatClockTime(doneAtMs)}` : undefined}
       subtitle={target}
       leading={
         <View style={[styles.checkbox, isDone && styles.checkedBox]}>
           {isDone && <Icon icon={Check} color="inverse" size="small" />}
         </View>
-      }
-      trailing={
-        isDone && (
-          <AppText variant="caption" color="neutral">
-            {formatClockTime(doneAtMs)}
-          </AppText>
-        )
       }
     />
   );

@@ -75,6 +75,6 @@ export function PostRoscScreen({ arrestCase }: { arrestCase: ArrestCase }): Reac
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
 });

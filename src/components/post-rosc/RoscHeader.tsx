@@ -23,10 +23,9 @@ export function RoscHeader({
   const firstRhythm = getFirstRhythm(arrestCase);
   const rearrestCount = getEvents(arrestCase, 'rearrest').length;
   const facts = [
-    `After ${formatElapsed(getElapsedSec(arrestCase.startedAtMs, roscAtMs))}`,
+    `Timers stopped after ${formatElapsed(getElapsedSec(arrestCase.startedAtMs, roscAtMs))}`,
     firstRhythm && `first rhythm ${RHYTHM_LABELS[firstRhythm]}`,
     rearrestCount > 0 && formatCount(rearrestCount, 're-arrest'),
-    'timers stopped',
   ];
 
   return (

@@ -9,6 +9,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useHasActiveCase } from '@/hooks/useActiveCase';
 import type { DeviceWarning } from '@/hooks/useDeviceWarnings';
+import { useOverlays } from '@/hooks/useOverlays';
 import { useServices, useStores } from '@/providers/AppProvider';
 
 export const DEVICE_WARNING_ICONS: Record<DeviceWarning['source'], LucideIcon> = {
@@ -33,19 +34,25 @@ export function DeviceWarningRow({
 
 function PermissionButton(): ReactNode {
   const { notifications } = useServices();
+  const { closeSheet } = useOverlays();
   const { notificationPermission, requestNotificationPermission } = useStore(
     useStores().deviceStore,
   );
   // The system's permission dialog would cover the timers.
   const canRequest = !useHasActiveCase() && notificationPermission === 'undetermined';
+
+  function enableNotifications(): void {
+    closeSheet();
+    if (canRequest) void requestNotificationPermission();
+    else notifications.openSystemSettings();
+  }
+
   return (
     <Button
       variant="secondary"
       size="regular"
       label={canRequest ? 'Allow' : 'Open settings'}
-      onPress={
-        canRequest ? requestNotificationPermission : () => notifications.openSystemSettings()
-      }
+      onPress={enableNotifications}
     />
   );
 }

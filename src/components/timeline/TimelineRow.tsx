@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -75,18 +76,22 @@ export const TimelineRow = memo(function TimelineRow({
             {formatClockTime(event.atMs)}
           </AppText>
         </View>
-        <View style={[styles.dot, { backgroundColor: foreground[getEventColor(event)] }]} />
+        {isUnsaved ? (
+          <Icon icon={CircleAlert} color="critical" size="small" />
+        ) : (
+          <View style={[styles.dot, { backgroundColor: foreground[getEventColor(event)] }]} />
+        )}
         <AppText
           variant="bodyStrong"
           numberOfLines={height ? 2 : undefined}
           style={styles.description}
         >
+          {description}
           {isUnsaved && (
             <AppText variant="captionStrong" color="critical">
-              {'Unsaved · '}
+              {' · unsaved'}
             </AppText>
           )}
-          {description}
           {event.editedAtMs !== null && (
             <AppText variant="caption" color="neutral">
               {' · edited'}
@@ -115,11 +120,11 @@ const useStyles = createStyleHook((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm + SPACING.xxs,
+    gap: SPACING.xs + SPACING.xxs,
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.xs,
   },
   time: { fontVariant: ['tabular-nums'] },
-  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
+  dot: { width: 8, height: 8, margin: SPACING.xs, borderRadius: RADIUS.pill },
   description: { flex: 1 },
 }));

@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 
 interface ListRowProps {
   title: string;
+  /** Small text at the end of the title's line. */
+  titleNote?: string;
   subtitle?: string;
   leading?: ReactNode;
   /** Moves below the text when a large font leaves no room beside it. */
@@ -15,13 +17,29 @@ interface ListRowProps {
 }
 
 /** The layout of one row of a card. Wrap it in a `Touchable` to make it a control. */
-export function ListRow({ title, subtitle, leading, trailing, testID }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  titleNote,
+  subtitle,
+  leading,
+  trailing,
+  testID,
+}: ListRowProps): ReactNode {
   return (
     <View style={styles.row} testID={testID}>
       {leading}
       <View style={styles.content}>
         <View style={styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <View style={styles.titleLine}>
+            <AppText variant="bodyStrong" style={styles.title}>
+              {title}
+            </AppText>
+            {titleNote ? (
+              <AppText variant="caption" color="neutral">
+                {titleNote}
+              </AppText>
+            ) : null}
+          </View>
           {subtitle ? (
             <AppText variant="caption" color="neutral">
               {subtitle}
@@ -53,4 +71,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
 });

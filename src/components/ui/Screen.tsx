@@ -22,14 +22,14 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenProps): Re
     <KeyboardAvoidingView behavior="padding" enabled={!hasTabBar} style={styles.body}>
       <ScreenFrame hasTabBar={hasTabBar}>
         <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
-          <View style={styles.fixedArea}>{header}</View>
+          <View style={[styles.fixedArea, styles.header]}>{header}</View>
         </MaxFontScaleContext>
         <View style={styles.body}>{children}</View>
         <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
           <Toast style={styles.notice} />
           <StorageUnavailableBanner style={styles.notice} />
           <UnsavedToast style={styles.notice} />
-          <View style={styles.fixedArea}>{footer}</View>
+          {footer && <View style={[styles.fixedArea, styles.footer]}>{footer}</View>}
         </MaxFontScaleContext>
       </ScreenFrame>
     </KeyboardAvoidingView>
@@ -39,5 +39,7 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenProps): Re
 const styles = StyleSheet.create({
   body: { flex: 1 },
   fixedArea: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  header: { paddingBottom: SPACING.xs },
+  footer: { paddingTop: SPACING.sm },
+  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
 });

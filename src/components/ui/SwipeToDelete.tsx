@@ -10,7 +10,7 @@ import { SPACING } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { IsPressIgnoredContext, Touchable } from './Touchable';
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
@@ -52,7 +52,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       onSwipeableOpenStartDrag={() => setRevealed(true)}
       onSwipeableClose={() => setRevealed(false)}
     >
-      <View style={isRevealed && styles.swipedContent}>{children}</View>
+      <IsPressIgnoredContext value={isRevealed}>{children}</IsPressIgnoredContext>
     </Swipeable>
   );
 }
@@ -67,5 +67,4 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.sm,
     backgroundColor: colors.foreground.critical,
   },
-  swipedContent: { pointerEvents: 'box-only' },
 }));
