@@ -16,3 +16,11 @@ if (Platform.OS === 'ios') {
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Rhythm check']]);
   });
 }
+
+test('moves the focus to an element', () => {
+  const element = {};
+
+  createScreenReader().focusElement(element);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent.mock.calls).toEqual([[element, 'focus']]);
+});
