@@ -61,9 +61,11 @@ export async function resumeCase(entries = [], { patient, ...options } = {}) {
 
 /** Kills the app and launches it again after `closedSec`. Only storage survives. */
 export async function restartApp({ storage }, closedSec = 0) {
+  // `clearAllTimers` also resets the fake clock.
+  const launchAtMs = Date.now() + closedSec * 1000;
   screen.unmount();
   jest.clearAllTimers();
-  jest.setSystemTime(Date.now() + closedSec * 1000);
+  jest.setSystemTime(launchAtMs);
   return renderApp(createTestServices({ storage }));
 }
 
