@@ -44,10 +44,14 @@ export class AppDriver {
   }
 
   async swipeLeft(locator: Locator) {
+    await this.dragElement(locator, { x: -110, y: 0 });
+  }
+
+  async dragElement(locator: Locator, offset: { x: number; y: number }) {
     await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
     await this.page.mouse.down();
-    await this.page.mouse.move(x + width / 2 - 110, y + height / 2, { steps: 10 });
+    await this.page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 10 });
     await this.page.mouse.up();
   }
 

@@ -22,7 +22,7 @@ function scaleTextElements(fontScale: number) {
   function getTextProps(element: Element) {
     let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
     const props = {};
-    for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
+    for (fiber = fiber.return; typeof fiber.type !== 'string'; fiber = fiber.return) {
       Object.assign(props, fiber.memoizedProps);
     }
     return props;
