@@ -32,10 +32,10 @@ export function CustomRangeSheet({
   return (
     <Sheet title="Custom range" confirmAction={{ label: 'Apply', onPress: () => onConfirm(range) }}>
       <View accessible aria-live="polite">
-        <AppText variant="heading" color="accent" shrinksToFit>
+        <AppText variant="heading" color="accent">
           {formatDateRange(range)}
         </AppText>
-        <AppText variant="bodySmall" color="neutral" shrinksToFit>
+        <AppText variant="bodySmall" color="neutral">
           {isExtending ? 'Now tap the last day.' : 'Tap a day to start a new range.'}
         </AppText>
       </View>

@@ -11,7 +11,7 @@ import type { ColorRole } from '@/theme';
 
 const LABEL_FONT_SIZE = 12;
 const VERTICAL_CHART_HEIGHT = 168;
-const MIN_COLUMN_WIDTH = 44;
+const MIN_COLUMN_WIDTH = 46;
 const MAX_BAR_WIDTH = 36;
 const ROW_HEIGHT = 28;
 const BAR_THICKNESS_RATIO = 0.72;
