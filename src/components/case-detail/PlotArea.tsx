@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 
 import { TREATMENT_ICONS } from '@/components/treatment/treatment-icons';
 import type { CasePlot, SeriesKey } from '@/domain/case-plot';
 import { useColors } from '@/providers/ThemeProvider';
-import { FONT_FAMILY, SPACING, TEXT_STYLES } from '@/theme';
+import { FIXED_AREA_MAX_FONT_SCALE, FONT_FAMILY, SPACING, TEXT_STYLES } from '@/theme';
 import type { ColorRole } from '@/theme';
 
 export const PLOT_ROW_HEIGHT = SPACING.xl;
@@ -34,6 +34,7 @@ export function PlotArea({ plot }: { plot: CasePlot }): ReactNode {
 
 function PlotSvg({ plot, width }: { plot: CasePlot; width: number }): ReactNode {
   const { border, foreground, tint } = useColors();
+  const fontScale = Math.min(useWindowDimensions().fontScale, FIXED_AREA_MAX_FONT_SCALE);
   const { series, roscIntervals, axisEndSec, ticksMin } = plot;
   const gridHeight = series.length * PLOT_ROW_HEIGHT;
   const pointsPerSec = (width - 2 * AXIS_INSET) / axisEndSec;
@@ -96,7 +97,7 @@ function PlotSvg({ plot, width }: { plot: CasePlot; width: number }): ReactNode 
           y={getRowY(series.length) + SPACING.xs}
           textAnchor="middle"
           fontFamily={FONT_FAMILY.regular}
-          fontSize={TEXT_STYLES.caption.fontSize}
+          fontSize={Number(TEXT_STYLES.caption.fontSize) * fontScale}
           fill={foreground.neutral}
         >
           {tickMin}

@@ -37,36 +37,31 @@ export function SummaryCard({ summary, firstRhythm }: SummaryCardProps): ReactNo
         style={styles.content}
         testID="edit-case"
       >
-        <View style={styles.titleRow}>
-          <AppText
-            variant="heading"
-            color={label === null ? 'accent' : 'primary'}
-            style={styles.label}
-          >
+        <View style={styles.text}>
+          <AppText variant="heading" color={label === null ? 'accent' : 'primary'}>
             {label ?? 'Add a label'}
           </AppText>
-          <View style={styles.outcome}>
-            <Pill label={OUTCOME_LABELS[outcome]} color={OUTCOME_COLORS[outcome]} />
-            <Icon icon={Pencil} color="neutral" />
-          </View>
+          <AppText variant="caption" color="neutral">
+            {describePatient(patient)} · {rhythmText}
+          </AppText>
         </View>
-        <AppText variant="caption" color="neutral">
-          {describePatient(patient)} · {rhythmText}
-        </AppText>
+        <View style={styles.outcome}>
+          <Pill label={OUTCOME_LABELS[outcome]} color={OUTCOME_COLORS[outcome]} />
+          <Icon icon={Pencil} color="neutral" />
+        </View>
       </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xxs, padding: SPACING.md },
-  titleRow: {
+  content: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
+    gap: SPACING.sm,
+    padding: SPACING.md,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexBasis: '55%', gap: SPACING.xxs },
   outcome: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

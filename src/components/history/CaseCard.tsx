@@ -28,6 +28,18 @@ interface CaseCardProps {
   isUnsaved: boolean;
 }
 
+function describeCard({ item, isUnsaved }: CaseCardProps): string {
+  const parts = [
+    formatCaseTitle(item.startedAtMs),
+    OUTCOME_LABELS[item.outcome],
+    item.label,
+    describePatient(item.patient),
+    `duration ${formatElapsed(item.durationSec)}`,
+    isUnsaved && 'unsaved',
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
 /** One saved case. A tap opens it, and a swipe offers Delete. */
 export const CaseCard = memo(function CaseCard({ item, isUnsaved }: CaseCardProps): ReactNode {
   const styles = useStyles();
@@ -45,6 +57,7 @@ export const CaseCard = memo(function CaseCard({ item, isUnsaved }: CaseCardProp
           />
           <Touchable
             onPress={() => router.navigate(`/case/${id}`)}
+            aria-label={describeCard({ item, isUnsaved })}
             accessibilityHint="Opens this case"
             style={styles.content}
             testID="history-case"
