@@ -1,9 +1,2 @@
-import type { ReactNode } from 'react';
-
-import { HistoryScreen } from '@/components/history/HistoryScreen';
-
 export { ErrorBoundary } from '@/components/shell/ErrorBoundary';
-
-export default function HistoryRoute(): ReactNode {
-  return <HistoryScreen />;
-}
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';

@@ -3,6 +3,8 @@ import { format } from 'date-fns/format';
 export type Unit = 'kg' | 'mg' | 'mL' | 'J';
 
 export const MAX_DECIMAL_PLACES = 6;
+/** Shown in place of a value that does not exist, where 0 would mislead. */
+export const MISSING_VALUE_TEXT = '–';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

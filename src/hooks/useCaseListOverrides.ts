@@ -6,13 +6,11 @@ import type { CaseListOverrides } from '@/domain/case-history';
 import { getCaseListItem } from '@/domain/case-summary';
 import { useStores } from '@/providers/AppProvider';
 import type { StorageWrite, WriteQueueState } from '@/services/storage/write-queue';
-import { getPendingCases } from '@/stores/saved-case-cache';
+import { affectsClosedCases, getPendingCases } from '@/stores/saved-case-cache';
 
 /** Ignores the writes of the active case, so that a tap on the live screen renders nothing here. */
 function getOverrides(writes: readonly StorageWrite[]): CaseListOverrides {
-  const pendingCases = getPendingCases(
-    writes.filter((write) => write.operation !== 'save_case' || write.change.affectsClosedCase),
-  );
+  const pendingCases = getPendingCases(writes.filter(affectsClosedCases));
   return new Map(
     [...pendingCases].map(([id, arrestCase]) => [id, arrestCase && getCaseListItem(arrestCase)]),
   );

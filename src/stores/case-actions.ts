@@ -32,6 +32,11 @@ export function createCaseActions(
       dismissToast();
       return;
     }
+    if (removedEvents.some(({ detail }) => detail.type === 'terminate')) {
+      // Restore would close the case again without its confirmation.
+      showToast({ message: 'Termination undone. The timers are running.' });
+      return;
+    }
     showToast({
       message: `Removed: ${removedEvents.map(({ detail }) => describeEventDetail(detail)).join(', ')}`,
       action: { label: 'Restore', onPress: () => runCommand(restoreEvents(removedEvents)) },

@@ -27,6 +27,12 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+export function affectsClosedCases(write: StorageWrite): boolean {
+  return write.operation === 'save_case'
+    ? write.change.affectsClosedCase
+    : write.operation === 'delete_case';
+}
+
 /** Maps the ID of each case with queued writes to its latest version, or `null` if it is deleted. */
 export function getPendingCases(
   pendingWrites: readonly StorageWrite[],

@@ -4,7 +4,7 @@ import { createConsentedDiagnostics } from '@/services/diagnostics';
 import type { Diagnostics } from '@/services/diagnostics';
 import type { Services } from '@/services/services';
 import { createWriteQueue } from '@/services/storage/write-queue';
-import type { StorageWrite, WriteQueue } from '@/services/storage/write-queue';
+import type { WriteQueue } from '@/services/storage/write-queue';
 
 import { createCaseStore } from './case-store';
 import type { CaseStore } from './case-store';
@@ -20,7 +20,7 @@ import { createOverlayStore } from './overlay-store';
 import type { OverlayStore } from './overlay-store';
 import { createRhythmPromptStore } from './rhythm-prompt-store';
 import type { RhythmPromptStore } from './rhythm-prompt-store';
-import { CLOSED_CASES_QUERY_KEY, createQueryClient } from './saved-case-cache';
+import { CLOSED_CASES_QUERY_KEY, affectsClosedCases, createQueryClient } from './saved-case-cache';
 import { createSettingsStore } from './settings-store';
 import type { SettingsStore } from './settings-store';
 import { createToastStore } from './toast-store';
@@ -41,12 +41,6 @@ export interface Stores {
   feedback: Feedback;
   /** Sends only with the user's consent. */
   diagnostics: Diagnostics;
-}
-
-function affectsClosedCases(write: StorageWrite): boolean {
-  return write.operation === 'save_case'
-    ? write.change.affectsClosedCase
-    : write.operation === 'delete_case';
 }
 
 export function createStores(services: Services): Stores {

@@ -5,7 +5,7 @@ import type { ArrestCase, Outcome } from '@/domain/arrest-case';
 import { getDoses, getEvents } from '@/domain/case-queries';
 import { getTreatmentMetrics } from '@/domain/case-summary';
 import type { CaseListItem } from '@/domain/case-summary';
-import { formatCount, formatElapsed } from '@/domain/formatting';
+import { MISSING_VALUE_TEXT, formatCount, formatElapsed } from '@/domain/formatting';
 
 interface CaseFiguresProps {
   arrestCase: ArrestCase;
@@ -13,7 +13,7 @@ interface CaseFiguresProps {
 }
 
 function formatFirstTime(elapsedSec: number | null): string {
-  return elapsedSec === null ? '–' : formatElapsed(elapsedSec);
+  return elapsedSec === null ? MISSING_VALUE_TEXT : formatElapsed(elapsedSec);
 }
 
 function describeDuration(arrestCase: ArrestCase, outcome: Outcome): string {

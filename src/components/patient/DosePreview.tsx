@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Footnote, SectionLabel } from '@/components/ui/SectionLabel';
 import type { Drug } from '@/domain/case-event';
 import { calculateDose } from '@/domain/dosing';
-import { formatAmount } from '@/domain/formatting';
+import { MISSING_VALUE_TEXT, formatAmount } from '@/domain/formatting';
 import { DRUG_LABELS } from '@/domain/labels';
 import type { Patient } from '@/domain/patient';
 import { calculateShockEnergy, getEnergyPresets } from '@/domain/shock-energy';
@@ -116,7 +116,7 @@ function PreviewRow({
         trailing={
           <View style={styles.amount}>
             <AppText variant="title" color={amountText ? 'primary' : 'neutral'} testID={testID}>
-              {amountText ?? '–'}
+              {amountText ?? MISSING_VALUE_TEXT}
             </AppText>
             {note ? (
               <AppText variant="caption" color="neutral">

@@ -1,9 +1,6 @@
-import { formatElapsed } from '@/domain/formatting';
+import { MISSING_VALUE_TEXT, formatElapsed } from '@/domain/formatting';
 import { calculatePercent } from '@/domain/statistics';
 import type { MedianTime, Proportion } from '@/domain/statistics';
-
-/** Shown for a figure that rests on no cases, where 0 would be a false result. */
-const MISSING_VALUE_TEXT = '–';
 
 export function formatMedianTime({ medianSec }: MedianTime): string {
   return medianSec === null ? MISSING_VALUE_TEXT : formatElapsed(medianSec);

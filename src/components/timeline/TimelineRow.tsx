@@ -65,7 +65,7 @@ export const TimelineRow = memo(function TimelineRow({
       <Touchable
         onPress={openEditor}
         accessibilityHint="Edits this entry"
-        style={styles.entry}
+        style={[styles.entry, !height && styles.growingEntry]}
         testID="timeline-event"
       >
         <View>
@@ -122,8 +122,8 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.xs + SPACING.xxs,
     paddingLeft: SPACING.md,
-    paddingVertical: SPACING.xs,
   },
+  growingEntry: { paddingVertical: SPACING.sm },
   time: { fontVariant: ['tabular-nums'] },
   dot: { width: 8, height: 8, margin: SPACING.xs, borderRadius: RADIUS.pill },
   description: { flex: 1 },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme';
+import { SPACING, TEXT_STYLES } from '@/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -20,7 +20,11 @@ export function FigureTile({ label, value, caption, testID }: FigureTileProps): 
       <AppText variant="overline" color="neutral">
         {label}
       </AppText>
-      <AppText variant="digits" testID={testID}>
+      <AppText
+        variant={value.length > 'mm:ss'.length ? 'digitsSmall' : 'digits'}
+        style={styles.value}
+        testID={testID}
+      >
         {value}
       </AppText>
       <AppText variant="caption" color="neutral">
@@ -37,6 +41,7 @@ export function FigureRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  value: { lineHeight: TEXT_STYLES.digits.lineHeight },
   tile: {
     flexGrow: 1,
     minWidth: '31%',

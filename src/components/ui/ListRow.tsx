@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { LARGE_TARGET_SIZE, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
+
+const MIN_TEXT_WIDTH = 112;
 
 interface ListRowProps {
   title: string;
@@ -25,11 +27,12 @@ export function ListRow({
   trailing,
   testID,
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row} testID={testID}>
       {leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <View style={styles.titleLine}>
             <AppText variant="bodyStrong" style={styles.title}>
               {title}
@@ -70,7 +73,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  text: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
 });

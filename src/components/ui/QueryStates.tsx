@@ -37,7 +37,7 @@ export function LoadErrorState({
       icon={Database}
       color="critical"
       title={title}
-      message="Nothing was deleted. Try again, or restart the app."
+      message="Nothing was deleted. If trying again does not help, restart the app."
       action={{ label: 'Try again', onPress: () => onRetry() }}
     />
   );
