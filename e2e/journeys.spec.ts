@@ -10,12 +10,6 @@ async function shockAtNextCheck(app) {
   await app.pressTestId('sheet-confirm');
 }
 
-async function terminateCase(app) {
-  await app.pressButton('End case');
-  await app.pressButton('Terminated');
-  await app.pressTestId('dialog-confirm');
-}
-
 test('refractory VF with a re-arrest, from the start to Statistics', async ({ app }) => {
   await app.startAdultCase();
 
@@ -55,7 +49,7 @@ test('refractory VF with a re-arrest, from the start to Statistics', async ({ ap
     await expect(app.getByTestId('history-case')).toHaveText([/ROSC/]);
     await app.openTab('Home');
     await app.pressButton('Adult arrest');
-    await terminateCase(app);
+    await app.terminateCase();
     await app.pressButton('Back');
     await app.openTab('Statistics');
     await expect(app.getByTestId('rosc-rate')).toHaveText('50%');

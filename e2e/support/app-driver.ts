@@ -68,6 +68,12 @@ export class AppDriver {
     await this.getByTestId('cycle-time').waitFor();
   }
 
+  async terminateCase() {
+    await this.pressButton('End case');
+    await this.pressButton('Terminated');
+    await this.pressTestId('dialog-confirm');
+  }
+
   /** Stores generated cases and reloads, so that the app shows them. */
   async addClosedCases(options: { seed: number; count: number; dayCount: number }) {
     await this.page.evaluate(

@@ -92,9 +92,7 @@ export const HISTORY_TOURS: Record<string, Tour> = {
     await inspectState('active-case');
     await app.pressButton(/Resume active case/);
     await app.setStorageFaults({ areWritesFailing: true });
-    await app.pressButton('End case');
-    await app.pressButton('Terminated');
-    await app.pressTestId('dialog-confirm');
+    await app.terminateCase();
     await inspectState('unsaved-detail');
     await app.selectOption('Checklist');
     await inspectState('no-checklist');

@@ -34,6 +34,7 @@ export function StartButton({ patientType, subtitle, onPress }: StartButtonProps
       accessibilityHint={hint}
       disabled={isDisabled}
       onPress={onPress}
+      testID={`start-${patientType}`}
       style={[styles.button, { backgroundColor: isDisabled ? fill : enabledColor }]}
     >
       <Icon icon={PATIENT_ICONS[patientType]} color={color} size="hero" />
