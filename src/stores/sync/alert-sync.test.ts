@@ -1,7 +1,14 @@
 import { getMissedAlerts } from '@/domain/alerts';
 import { editEvent } from '@/domain/event-commands';
 
-import { CYCLE_RESTART, EPINEPHRINE, START_MS, createNote } from '../../../test/case-builder';
+import {
+  CYCLE_RESTART,
+  EPINEPHRINE,
+  REARREST,
+  ROSC,
+  START_MS,
+  createNote,
+} from '../../../test/case-builder';
 import { advanceTo, jumpTo, restartAt, startCase } from '../../../test/store-driver';
 
 test('each deadline fires once', async () => {
@@ -122,4 +129,15 @@ test('with vibration off an alert does not vibrate', async () => {
   await advanceTo(120);
 
   expect(app.vibrator.vibrateForAlert).not.toHaveBeenCalled();
+});
+
+test('epinephrine deadlines that passed during ROSC give one tone at the re-arrest', async () => {
+  const app = await startCase();
+  app.logEvent(EPINEPHRINE);
+  app.logEvent(ROSC);
+  await advanceTo(360);
+
+  app.logEvent(REARREST);
+
+  expect(app.audio.playedTones).toEqual(['epinephrine_limit']);
 });

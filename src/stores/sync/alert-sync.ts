@@ -20,8 +20,8 @@ export function createAlertSync(stores: Stores): AlertSync {
   function signalAlerts(alerts: readonly Alert[], nowMs: number): void {
     if (alerts.length === 0) return;
     const tones = alerts.map(({ alertType }) => alertType);
-    const isCatchingUp = alerts.some((alert) => isAlertLate(alert, nowMs));
-    feedback.signalAlert(isCatchingUp ? tones.slice(0, 1) : tones);
+    const hasLateAlert = alerts.some((alert) => isAlertLate(alert, nowMs));
+    feedback.signalAlert(hasLateAlert ? tones.slice(0, 1) : tones);
 
     const cycleAlert = alerts.find(({ alertType }) => alertType === 'cycle_end');
     if (cycleAlert) rhythmPromptStore.getState().setPendingAlert(cycleAlert);
@@ -53,6 +53,9 @@ export function createAlertSync(stores: Stores): AlertSync {
       isAcknowledged: !missedAlerts.includes(alert),
     }));
     caseStore.getState().runCommand(activeCase.id, recordFiredAlerts(firedAlerts));
-    signalAlerts(elapsedAlerts, nowMs);
+    // The epinephrine timer runs on during ROSC, so a deadline that passed then fires at a re-arrest.
+    const isRearrest =
+      previousSchedule.length === 0 && activeCase.events.at(-1)?.detail.type === 'rearrest';
+    signalAlerts(isRearrest ? dueAlerts : elapsedAlerts, nowMs);
   };
 }
