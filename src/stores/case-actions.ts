@@ -1,12 +1,14 @@
 import type { ArrestCase } from '@/domain/arrest-case';
 import type { CaseChange } from '@/domain/case-change';
-import type { EventDetail } from '@/domain/case-event';
+import type { CaseEvent, EventDetail } from '@/domain/case-event';
 import type { CaseCommand } from '@/domain/command';
 import { logEvents, restoreEvents } from '@/domain/event-commands';
 import { describeEventDetail } from '@/domain/event-description';
 import type { Result } from '@/domain/result';
 
 import type { Stores } from './stores';
+
+const RESTORE_LABEL = 'Restore';
 
 /** Case commands with the feedback that the user gets for them. */
 export interface CaseActions {
@@ -37,9 +39,20 @@ export function createCaseActions(
       showToast({ message: 'Termination undone. The timers are running.' });
       return;
     }
+    offerRestore(removedEvents);
+  }
+
+  /** After several removals in a row, each Restore brings back the offer for the one before. */
+  function offerRestore(removedEvents: readonly CaseEvent[]): void {
+    const { toast: previousToast } = toastStore.getState();
+    function restoreRemoval(): void {
+      const isRestored = runCommand(restoreEvents(removedEvents)) !== null;
+      if (isRestored && previousToast?.action?.label === RESTORE_LABEL) showToast(previousToast);
+    }
+    const descriptions = removedEvents.map(({ detail }) => describeEventDetail(detail));
     showToast({
-      message: `Removed: ${removedEvents.map(({ detail }) => describeEventDetail(detail)).join(', ')}`,
-      action: { label: 'Restore', onPress: () => runCommand(restoreEvents(removedEvents)) },
+      message: `Removed: ${descriptions.join(', ')}`,
+      action: { label: RESTORE_LABEL, onPress: restoreRemoval },
     });
   }
 

@@ -9,7 +9,7 @@ export interface ToastMessage {
 }
 
 export interface ToastState {
-  toast: ToastMessage | null;
+  toast: (ToastMessage & { id: number }) | null;
   /** Replaces the current toast. */
   showToast: (toast: ToastMessage) => void;
   dismissToast: () => void;
@@ -20,6 +20,7 @@ export type ToastStore = StoreApi<ToastState>;
 const TOAST_DURATION_MS = 8000;
 
 export function createToastStore(screenReader: ScreenReader): ToastStore {
+  let toastCount = 0;
   let dismissTimeout: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<ToastState>((set, get) => ({
@@ -27,7 +28,8 @@ export function createToastStore(screenReader: ScreenReader): ToastStore {
     showToast(toast) {
       clearTimeout(dismissTimeout);
       dismissTimeout = setTimeout(get().dismissToast, TOAST_DURATION_MS);
-      set({ toast });
+      toastCount += 1;
+      set({ toast: { ...toast, id: toastCount } });
       screenReader.announceMessage(toast.message);
     },
     dismissToast: () => set({ toast: null }),

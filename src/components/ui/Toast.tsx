@@ -17,14 +17,14 @@ export function Toast({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { toast, dismissToast } = useStore(useStores().toastStore);
   if (!toast) return null;
 
-  const { message, action } = toast;
+  const { id, message, action } = toast;
   return (
     <View style={[styles.toast, style]}>
       <AppText variant="label" color="inverse" numberOfLines={3} style={styles.message}>
         {message}
       </AppText>
       {action && (
-        <PressGuard key={message}>
+        <PressGuard key={id}>
           <Touchable
             onPress={() => {
               dismissToast();
