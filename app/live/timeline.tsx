@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LateEntryButtons } from '@/components/post-rosc/LateEntryButtons';
 import { LiveTimeline } from '@/components/timeline/LiveTimeline';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -12,7 +13,10 @@ export { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 export default function TimelineRoute(): ReactNode {
   const activeCase = useActiveCase();
   return (
-    <Screen header={<StackHeader title="Timeline" />}>
+    <Screen
+      header={<StackHeader title="Timeline" />}
+      footer={activeCase && <LateEntryButtons arrestCase={activeCase} />}
+    >
       <View style={styles.content}>{activeCase && <LiveTimeline arrestCase={activeCase} />}</View>
     </Screen>
   );

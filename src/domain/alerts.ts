@@ -52,6 +52,10 @@ export function describeAlert({ alertType, deadlineAtMs }: Alert): string {
   return `${ALERT_LABELS[alertType]} at ${formatClockTime(deadlineAtMs)}`;
 }
 
+export function describeMissedAlerts(alerts: readonly Alert[]): string {
+  return `Missed: ${alerts.map(describeAlert).join(', ').toLowerCase()}`;
+}
+
 /** Records alerts so that they do not fire again, also after a restart. */
 export function recordFiredAlerts(alerts: readonly FiredAlert[]): CaseCommand {
   return (arrestCase) =>

@@ -13,8 +13,8 @@ test.each([
   ['epinephrine', 1, null, null],
   ['epinephrine', 1.1, null, 'Above the adult first dose of 1 mg'],
   ['amiodarone', 301, null, 'Above the adult first dose of 300 mg'],
-  ['lidocaine', 100, null, null],
-  ['lidocaine', 1000, null, 'Above the adult first dose of 1.5 mg/kg'],
+  ['lidocaine', 150, null, null],
+  ['lidocaine', 151, null, 'Above the first dose for a 100 kg adult'],
 ])(
   '%s %d mg for a child of %s kg gets the caution %j',
   (drug, doseMg, weightKg, expectedCaution) => {

@@ -1,21 +1,25 @@
 import type { Drug } from './case-event';
-import { ADULT_FIRST_DOSE_RULES, CAUTION_FACTOR, DRUG_RULES } from './clinical-constants';
+import {
+  ADULT_FIRST_DOSE_RULES,
+  CAUTION_FACTOR,
+  CAUTION_REFERENCE_KG,
+  DRUG_RULES,
+} from './clinical-constants';
 import { multiplyByWeight } from './dose-arithmetic';
 import type { DoseSuggestion } from './dosing';
 import { formatAmount, formatNumber } from './formatting';
 import type { EnergySuggestion } from './shock-energy';
-import { WEIGHT_RANGES_KG } from './weight';
 
 // A caution is inline text, or `null` if the amount is plausible. It never blocks the entry.
 
 export function getDoseCaution(
   drug: Drug,
   doseMg: number,
-  suggestion: DoseSuggestion,
+  suggestion: DoseSuggestion | null,
   weightKg: number | null,
 ): string | null {
-  if (doseMg === suggestion.exactDoseMg) return null;
-  if (suggestion.doseMg !== null) return compareWithSuggestion(doseMg, suggestion.doseMg, 'dose');
+  if (doseMg === suggestion?.exactDoseMg) return null;
+  if (suggestion?.doseMg) return compareWithSuggestion(doseMg, suggestion.doseMg, 'dose');
 
   const rule = ADULT_FIRST_DOSE_RULES[drug];
   if ('fixedMg' in rule) {
@@ -23,10 +27,14 @@ export function getDoseCaution(
       ? `Above the adult first dose of ${formatAmount(rule.fixedMg, 'mg')}`
       : null;
   }
-  // With no weight, only a dose that is too high for every accepted weight gets the caution.
-  const limitKg = weightKg ?? WEIGHT_RANGES_KG.adult.max;
-  return doseMg > multiplyByWeight(rule.upperMgPerKg, limitKg, DRUG_RULES[drug].doseDecimalPlaces)
-    ? `Above the adult first dose of ${rule.upperMgPerKg} mg/kg`
+  const { doseDecimalPlaces } = DRUG_RULES[drug];
+  if (weightKg !== null) {
+    return doseMg > multiplyByWeight(rule.upperMgPerKg, weightKg, doseDecimalPlaces)
+      ? `Above the adult first dose of ${rule.upperMgPerKg} mg/kg`
+      : null;
+  }
+  return doseMg > multiplyByWeight(rule.upperMgPerKg, CAUTION_REFERENCE_KG, doseDecimalPlaces)
+    ? `Above the first dose for a ${formatAmount(CAUTION_REFERENCE_KG, 'kg')} adult`
     : null;
 }
 

@@ -18,7 +18,7 @@ import {
   moveStart,
   setChecklistItem,
 } from './case-commands';
-import { getCauseAssessments, getChecklistDoneAtMs, getEndedAtMs } from './case-queries';
+import { getCauseAssessments, getEndedAtMs } from './case-queries';
 import { deleteEvent, logEvents } from './event-commands';
 
 test.each([
@@ -96,5 +96,5 @@ test('a tick from before a re-arrest does not count after the next ROSC', () => 
   arrestCase = applyCommand(arrestCase, logEvents([REARREST]), 30);
   arrestCase = applyCommand(arrestCase, logEvents([ROSC]), 40);
 
-  expect(getChecklistDoneAtMs(arrestCase, 'ecg')).toBeNull();
+  expect(arrestCase.checklistDoneAtMs).toEqual({});
 });

@@ -10,7 +10,7 @@ import {
 import { findStartTimeError } from './case-validation';
 import type { CauseCode, CauseStatus } from './causes';
 import type { CaseCommand } from './command';
-import { logEvents } from './event-commands';
+import { logEvents, undoEventGroup } from './event-commands';
 import { isSamePatient } from './patient';
 import type { Patient } from './patient';
 import { createFailure, createSuccess } from './result';
@@ -71,6 +71,16 @@ export function closeAfterRosc(): CaseCommand {
     getPhase(arrestCase) === 'post_rosc'
       ? createSuccess({ ...arrestCase, status: 'rosc' })
       : createFailure('Log ROSC before saving the case.');
+}
+
+/** Reverses the closing of a case: a termination is removed, and a ROSC is kept. */
+export function reopenCase(): CaseCommand {
+  return (arrestCase, context) => {
+    const endEvent = getEndEvent(arrestCase);
+    return endEvent?.detail.type === 'terminate'
+      ? undoEventGroup(endEvent.groupId)(arrestCase, context)
+      : createSuccess({ ...arrestCase, status: 'active' });
+  };
 }
 
 /** Closes a case that was left running, at the time of its last event. */

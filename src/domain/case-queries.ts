@@ -1,4 +1,4 @@
-import type { ArrestCase, ChecklistKey } from './arrest-case';
+import type { ArrestCase } from './arrest-case';
 import { PHASE_EVENT_TYPES, hasEventType } from './case-event';
 import type { CaseEvent, Drug, EventType, Rhythm } from './case-event';
 import { CAUSE_CODES } from './causes';
@@ -92,6 +92,16 @@ export function getCaseBeforeEvent(arrestCase: ArrestCase, eventId: string): Arr
   return { ...arrestCase, events: arrestCase.events.slice(0, eventIndex) };
 }
 
+/** Returns what the suggestion for `eventId` rests on: earlier treatment, and the patient as now known. */
+export function getSuggestionBasis(arrestCase: ArrestCase, eventId: string): ArrestCase {
+  const { events } = getCaseBeforeEvent(arrestCase, eventId);
+  return {
+    ...arrestCase,
+    initialPatient: getPatient(arrestCase),
+    events: events.filter(({ detail }) => detail.type !== 'patient'),
+  };
+}
+
 /** Returns all ten causes, in the order of `CAUSE_CODES`. */
 export function getCauseAssessments(arrestCase: ArrestCase): CauseAssessment[] {
   const causeEvents = getEvents(arrestCase, 'cause');
@@ -110,11 +120,4 @@ export function getCauseAssessments(arrestCase: ArrestCase): CauseAssessment[] {
     }
     return assessment;
   });
-}
-
-/** Returns when the item was ticked. A tick from before the latest re-arrest does not count. */
-export function getChecklistDoneAtMs(arrestCase: ArrestCase, key: ChecklistKey): number | null {
-  const doneAtMs = arrestCase.checklistDoneAtMs[key] ?? null;
-  const rearrestAtMs = getEvents(arrestCase, 'rearrest').at(-1)?.atMs ?? 0;
-  return doneAtMs !== null && doneAtMs > rearrestAtMs ? doneAtMs : null;
 }

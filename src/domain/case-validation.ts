@@ -20,7 +20,11 @@ export function findEventTimeError(
   nowMs: number,
 ): string | null {
   if (event.atMs < arrestCase.startedAtMs) {
-    return `That is before the arrest began at ${formatClockTime(arrestCase.startedAtMs)}.`;
+    const remedy =
+      arrestCase.status === 'active'
+        ? ' If it began earlier, move the start with the patient button first.'
+        : '';
+    return `That is before the arrest began at ${formatClockTime(arrestCase.startedAtMs)}.${remedy}`;
   }
   if (event.atMs > nowMs) return 'That time is in the future.';
 

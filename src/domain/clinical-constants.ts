@@ -69,6 +69,8 @@ export const EXACT_DOSE_DECIMAL_PLACES = 3;
 export const MAX_ROUNDING_ERROR_PERCENT = 10;
 /** An amount this many times above or below the suggestion gets a caution. */
 export const CAUTION_FACTOR = 2;
+/** Without a weight, a dose above the first dose for this adult gets a caution. It is never suggested. */
+export const CAUTION_REFERENCE_KG = 100;
 
 export const PEDIATRIC_JOULES_PER_KG = {
   first: 2,

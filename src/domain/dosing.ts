@@ -7,7 +7,7 @@ import {
 } from './clinical-constants';
 import type { WeightBasedDoseRule } from './clinical-constants';
 import { differsByMoreThan, divideByConcentration, multiplyByWeight } from './dose-arithmetic';
-import { MAX_DECIMAL_PLACES, formatAmount } from './formatting';
+import { MAX_DECIMAL_PLACES, formatAmount, formatNumber } from './formatting';
 import { formatWeight } from './patient';
 import type { Patient } from './patient';
 
@@ -49,12 +49,16 @@ export function calculateDose(drug: Drug, patient: Patient, doseNumber: number):
   };
 }
 
-/** Returns the volume of `doseMg`, always with its concentration. */
-export function describeVolume(drug: Drug, doseMg: number): string {
+/** Returns the volume of each of `dosesMg`, always with the concentration. */
+export function describeVolume(drug: Drug, ...dosesMg: number[]): string {
   const { mgPerMl } = DRUG_RULES[drug];
-  const volumeMl = divideByConcentration(doseMg, mgPerMl, VOLUME_DECIMAL_PLACES);
-  const volume = volumeMl === 0 ? 'Under 0.01 mL' : formatAmount(volumeMl, 'mL');
-  return `${volume} of ${mgPerMl} mg/mL`;
+  const volumesMl = dosesMg.map((doseMg) =>
+    divideByConcentration(doseMg, mgPerMl, VOLUME_DECIMAL_PLACES),
+  );
+  const volumeTexts = volumesMl.map((volumeMl) =>
+    volumeMl === 0 ? 'Under 0.01' : formatNumber(volumeMl),
+  );
+  return `${volumeTexts.join(' or ')} mL of ${mgPerMl} mg/mL`;
 }
 
 function calculateWeightBasedDose(

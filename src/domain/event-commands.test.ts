@@ -1,4 +1,5 @@
 import {
+  ADULT,
   EPINEPHRINE,
   REARREST,
   ROSC,
@@ -11,7 +12,7 @@ import {
   getTimestampMs,
   runCommand,
 } from '../../test/case-builder';
-import { getLastEnteredEvent } from './case-queries';
+import { getLastEnteredEvent, getPatient } from './case-queries';
 import { deleteEvent, editEvent, logEvents, restoreEvents, undoEventGroup } from './event-commands';
 
 const SHOCK = createShock();
@@ -40,6 +41,15 @@ describe('logEvents', () => {
     expect(getLastEnteredEvent(arrestCase).detail).toBe(EPINEPHRINE);
   });
 
+  test('a weight entered with a back-dated dose takes effect over an earlier entry', () => {
+    const createWeightEntry = (weightKg) => ({ type: 'patient', patient: { ...ADULT, weightKg } });
+    const command = logEvents([createWeightEntry(70), EPINEPHRINE], getTimestampMs(10));
+
+    const arrestCase = applyCommand(buildCase([[30, createWeightEntry(154)]]), command, 40);
+
+    expect(getPatient(arrestCase).weightKg).toBe(70);
+  });
+
   test('a termination closes the case', () => {
     expect(buildCase([[30, TERMINATE]]).status).toBe('terminated');
   });
@@ -60,7 +70,13 @@ describe('logEvents', () => {
   });
 
   test.each([
-    ['before the start', [], SHOCK, -1, 'That is before the arrest began at 14:00:00.'],
+    [
+      'before the start',
+      [],
+      SHOCK,
+      -1,
+      'That is before the arrest began at 14:00:00. If it began earlier, move the start with the patient button first.',
+    ],
     ['in the future', [], SHOCK, 61, 'That time is in the future.'],
     ['after ROSC', [[30, ROSC]], SHOCK, 31, 'That is after the case ended at 14:00:30.'],
     [

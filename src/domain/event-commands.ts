@@ -18,11 +18,18 @@ export function logEvents(details: readonly EventDetail[], atMs?: number): CaseC
       id: createId(),
       groupId,
       sequence: firstSequence + index,
-      atMs: atMs ?? nowMs,
+      // A back-dated weight could precede an older entry, which would then stay in effect.
+      atMs: detail.type === 'patient' ? nowMs : (atMs ?? nowMs),
       editedAtMs: null,
       detail,
     }));
-    return insertEvents(arrestCase, events, nowMs);
+    // The follow-up of an earlier ROSC has to be done again.
+    const isRosc = details.some(({ type }) => type === 'rosc');
+    return insertEvents(
+      isRosc ? { ...arrestCase, checklistDoneAtMs: {} } : arrestCase,
+      events,
+      nowMs,
+    );
   };
 }
 

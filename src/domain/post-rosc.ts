@@ -1,6 +1,6 @@
 import { checklistKeySchema } from './arrest-case';
 import type { ArrestCase, ChecklistKey } from './arrest-case';
-import { getCauseAssessments, getChecklistDoneAtMs, getPatient } from './case-queries';
+import { getCauseAssessments, getPatient } from './case-queries';
 import { CAUSE_LABELS } from './causes';
 import type { PatientType } from './patient';
 
@@ -50,6 +50,6 @@ export function getChecklistItems(arrestCase: ArrestCase): ChecklistItem[] {
     key,
     title: CHECKLIST_TITLES[key],
     target: key === 'cause_review' ? describeSuspectedCauses(arrestCase) : targets[key],
-    doneAtMs: getChecklistDoneAtMs(arrestCase, key),
+    doneAtMs: arrestCase.checklistDoneAtMs[key] ?? null,
   }));
 }

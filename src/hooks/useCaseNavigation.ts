@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import type { ArrestCase } from '@/domain/arrest-case';
-import { getEndEvent, getPhase } from '@/domain/case-queries';
+import { reopenCase } from '@/domain/case-commands';
+import { getPhase } from '@/domain/case-queries';
 import type { CaseCommand } from '@/domain/command';
-import { undoEventGroup } from '@/domain/event-commands';
 import type { Patient } from '@/domain/patient';
 import { useStores } from '@/providers/AppProvider';
 
@@ -35,20 +35,14 @@ export function useCloseCase(caseId: string): (command: CaseCommand) => void {
   const { caseStore, toastStore } = useStores();
   const { runCommand } = useCaseActions(caseId);
 
-  function offerUndoOfTermination(): void {
-    const closedCase = caseStore.getState().findCase(caseId);
-    const endEvent = closedCase && getEndEvent(closedCase);
-    if (endEvent?.detail.type !== 'terminate') return;
-    toastStore.getState().showToast({
-      message: 'Resuscitation terminated.',
-      action: { label: 'Undo', onPress: () => runCommand(undoEventGroup(endEvent.groupId)) },
-    });
-  }
-
   return (command) => {
     // The second tap of a double tap finds the case closed.
-    if (caseStore.getState().activeCase?.id !== caseId || !runCommand(command)) return;
-    offerUndoOfTermination();
+    const closedCase = caseStore.getState().activeCase?.id === caseId && runCommand(command);
+    if (!closedCase) return;
+    toastStore.getState().showToast({
+      message: closedCase.status === 'rosc' ? 'Case closed.' : 'Resuscitation terminated.',
+      action: { label: 'Undo', onPress: () => runCommand(reopenCase()) },
+    });
     router.navigate('/history');
     router.push(`/case/${caseId}`);
   };

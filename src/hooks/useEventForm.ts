@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 import type { ArrestCase } from '@/domain/arrest-case';
 import type { CaseEvent, EventDetail } from '@/domain/case-event';
-import { getCaseBeforeEvent, getEndedAtMs } from '@/domain/case-queries';
+import { getEndedAtMs, getSuggestionBasis } from '@/domain/case-queries';
 import { clampWithinSecond } from '@/domain/clock-time-input';
 import { editEvent, logEvents } from '@/domain/event-commands';
 import { useServices } from '@/providers/AppProvider';
@@ -26,6 +26,12 @@ export interface EventForm {
   submitEvent: (...details: EventDetail[]) => void;
 }
 
+/** After ROSC, forgotten treatment cannot be logged as "now", so its time starts just before ROSC. */
+function getLateEntryTimeMs(arrestCase: ArrestCase): number | null {
+  const endedAtMs = getEndedAtMs(arrestCase);
+  return endedAtMs === null ? null : Math.max(arrestCase.startedAtMs, endedAtMs - 1000);
+}
+
 /** What the forms that log an event and the forms that edit one have in common. */
 export function useEventForm(
   arrestCase: ArrestCase,
@@ -35,7 +41,8 @@ export function useEventForm(
   const { clock } = useServices();
   const { tryCommand } = useCaseActions(arrestCase.id);
   const { closeSheet } = useOverlays();
-  const timeInput = useTimeInput(event?.atMs ?? null, event !== undefined || isTimedAtOpening);
+  const initialMs = event?.atMs ?? (isTimedAtOpening ? null : getLateEntryTimeMs(arrestCase));
+  const timeInput = useTimeInput(initialMs, initialMs !== null || isTimedAtOpening);
   // Validation is asynchronous, so both taps of a double tap can reach `submitEvent`.
   const isSubmittedRef = useRef(false);
 
@@ -60,6 +67,6 @@ export function useEventForm(
     else timeInput.setError(result.message);
   }
 
-  const priorCase = event ? getCaseBeforeEvent(arrestCase, event.id) : arrestCase;
+  const priorCase = event ? getSuggestionBasis(arrestCase, event.id) : arrestCase;
   return { arrestCase, priorCase, event, timeInput, submitEvent };
 }

@@ -4,7 +4,9 @@ const LOCK_DURATION_MS = 1000;
 
 interface PressLock {
   isLocked: boolean;
-  /** Runs `action` unless it is locked, and then locks for 1 s. */
+  /** Locks for 1 s. Returns `false`, and extends nothing, if it is already locked. */
+  startLock: () => boolean;
+  /** Runs `action` and locks, unless it is already locked. */
   runLocked: (action: () => void) => void;
 }
 
@@ -14,16 +16,20 @@ export function usePressLock(): PressLock {
   // Both taps can be delivered before the next render.
   const isLockedRef = useRef(false);
 
-  const runLocked = useCallback((action: () => void) => {
-    if (isLockedRef.current) return;
+  const startLock = useCallback(() => {
+    if (isLockedRef.current) return false;
     isLockedRef.current = true;
     setLocked(true);
     setTimeout(() => {
       isLockedRef.current = false;
       setLocked(false);
     }, LOCK_DURATION_MS);
-    action();
+    return true;
   }, []);
 
-  return { isLocked, runLocked };
+  function runLocked(action: () => void): void {
+    if (startLock()) action();
+  }
+
+  return { isLocked, startLock, runLocked };
 }

@@ -13,10 +13,18 @@ export interface TimeInput {
   /** The parsed `text`; `null` until `startEditing` is called. */
   result: Result<number> | null;
   error: string | undefined;
-  startEditing: () => void;
+  isDirty: boolean;
+  /** `fromMs` defaults to `initialMs`. */
+  startEditing: (fromMs?: number) => void;
   setText: (text: string) => void;
   shiftTime: (offsetSec: number) => void;
   setError: (message: string) => void;
+}
+
+interface TimeDraft {
+  text: string;
+  /** Decides the day of the typed time. */
+  referenceMs: number;
 }
 
 /** The state of a `TimeField`. */
@@ -24,13 +32,17 @@ export function useTimeInput(initialMs: number | null, isInitiallyEditing = fals
   const { clock } = useServices();
   const [draft, setDraft] = useState(() => (isInitiallyEditing ? createDraft() : null));
   const [error, setError] = useState<string>();
+  const [isDirty, setDirty] = useState(false);
   const result = draft && parseClockTimeInput(draft.text, draft.referenceMs);
 
-  function createDraft(referenceMs = initialMs ?? clock.getNowMs()): {
-    text: string;
-    referenceMs: number;
-  } {
+  function createDraft(referenceMs = initialMs ?? clock.getNowMs()): TimeDraft {
     return { text: formatClockTime(referenceMs), referenceMs };
+  }
+
+  function changeDraft(nextDraft: TimeDraft): void {
+    setDraft(nextDraft);
+    setDirty(true);
+    setError(undefined);
   }
 
   return {
@@ -39,15 +51,16 @@ export function useTimeInput(initialMs: number | null, isInitiallyEditing = fals
     result,
     error,
     setError,
-    startEditing: () => setDraft(createDraft()),
+    isDirty,
+    startEditing: (fromMs) => setDraft(createDraft(fromMs)),
     setText(text) {
-      setDraft({ ...createDraft(draft?.referenceMs), text });
-      setError(undefined);
+      changeDraft({ ...createDraft(draft?.referenceMs), text });
     },
     shiftTime(offsetSec) {
       if (!draft) return;
-      setDraft(createDraft((result?.isOk ? result.value : draft.referenceMs) + offsetSec * 1000));
-      setError(undefined);
+      changeDraft(
+        createDraft((result?.isOk ? result.value : draft.referenceMs) + offsetSec * 1000),
+      );
     },
   };
 }

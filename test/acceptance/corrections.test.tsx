@@ -36,12 +36,19 @@ async function moveStartBackSixMinutes() {
   await confirmSheet();
 }
 
-test('one tap undoes the last entry, and a toast names it', async () => {
+test('one tap undoes the last entry', async () => {
   await resumeCase(SHOCK_AND_DOSE);
 
   await pressTestId('undo-event');
 
   expect(getTimelineDescriptions()).toEqual(['Shock 1 · 200 J']);
+});
+
+test('a toast names the entry that was undone', async () => {
+  await resumeCase(SHOCK_AND_DOSE);
+
+  await pressTestId('undo-event');
+
   expect(screen.getByText('Removed: Epinephrine 1 mg IV')).toBeOnTheScreen();
 });
 
@@ -157,7 +164,10 @@ test('an edited time reorders the timeline', async () => {
 });
 
 test.each([
-  ['13:59:00', 'That is before the arrest began at 14:00:00.'],
+  [
+    '13:59:00',
+    'That is before the arrest began at 14:00:00. If it began earlier, move the start with the patient button first.',
+  ],
   ['14:05:00', 'That time is in the future.'],
   ['14:75', 'Minutes and seconds must be 59 or less.'],
 ])('the time %s is named as invalid and kept', async (timeText, expectedMessage) => {
@@ -204,4 +214,41 @@ test('a first dose logged as 3 minutes ago turns the tile amber in 1 minute', as
 
   expect(screen.getByText('Due')).toBeOnTheScreen();
   expect(audio.playedTones).toEqual(['epinephrine_reminder']);
+});
+
+test('two removals in a row can both be restored', async () => {
+  await resumeCase(SHOCK_AND_DOSE);
+  await pressTestId('undo-event');
+  await advanceTime(1);
+  await pressTestId('undo-event');
+
+  await pressButton('Restore');
+  await pressButton('Restore');
+
+  expect(getTimelineDescriptions()).toEqual(['Epinephrine 1 mg IV', 'Shock 1 · 200 J']);
+});
+
+test('selecting another drug and then the logged one keeps the logged amount', async () => {
+  await resumeCase([[10, { ...EPINEPHRINE, doseMg: 0.5 }]]);
+  await openEvent('Epinephrine');
+
+  await selectOption('Amiodarone');
+  await selectOption('Epinephrine');
+
+  expect(screen.getByTestId('dose-input')).toHaveDisplayValue('0.5');
+});
+
+test('an edited dose is compared with the weight as it was corrected later', async () => {
+  const correction = { type: 'patient', patient: createChild(7) };
+  await resumeCase(
+    [
+      [10, { ...EPINEPHRINE, doseMg: 0.7 }],
+      [20, correction],
+    ],
+    { patient: createChild(70) },
+  );
+
+  await openEvent('Epinephrine');
+
+  expect(screen.getByText('10 × the suggested dose')).toBeOnTheScreen();
 });

@@ -206,3 +206,16 @@ describe('when the cycle ends while a note is half typed', () => {
     expect(audio.metronome.isMuted).toBe(false);
   });
 });
+
+test('a shock confirmed after its cycle has ended does not answer the next VF', async () => {
+  await startAdultCase();
+  await pressButton('Rhythm check');
+  await pressButton('VF');
+  await advanceTo(125);
+  await confirmSheet();
+  await advanceTime(1);
+
+  await pressButton('VF');
+
+  expect(screen.getByRole('heading', { name: 'Shock 2' })).toBeOnTheScreen();
+});

@@ -136,6 +136,45 @@ describe('Post-ROSC', () => {
     expect(getTimelineDescriptions()).toEqual(['To the catheter lab', 'ROSC']);
   });
 
+  test('a double tap leaves an item ticked', async () => {
+    await resumeCase(AFTER_ROSC);
+
+    await pressElement(getCheckbox(/Glucose/));
+    await pressElement(getCheckbox(/Glucose/));
+
+    expect(getCheckbox(/Glucose/)).toBeChecked();
+  });
+
+  test('a forgotten dose is logged before the ROSC', async () => {
+    await resumeCase([[30, ROSC]]);
+    await pressButton('Timeline');
+
+    await pressButton('Add drug');
+    await confirmSheet();
+
+    expect(getTimelineDescriptions()).toEqual(['ROSC', 'Epinephrine 1 mg IV']);
+  });
+
+  test('the start can still be moved', async () => {
+    await resumeCase([[30, ROSC]]);
+    await pressTestId('open-patient');
+    await pressButton(/Arrest began earlier/);
+    await pressButton('−5 min');
+
+    await confirmSheet();
+
+    expect(screen.getByText('Timers stopped after 05:30')).toBeOnTheScreen();
+  });
+
+  test('a mistaken Save can be undone', async () => {
+    await resumeCase(AFTER_ROSC);
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(getButton(/Pulse lost/)).toBeOnTheScreen();
+  });
+
   test('undoing a mistaken ROSC resumes the same cycle and the metronome', async () => {
     const { audio } = await resumeCase(AFTER_ROSC);
 

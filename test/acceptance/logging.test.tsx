@@ -48,6 +48,16 @@ test.each(['log-epinephrine', 'log-shock', 'log-antiarrhythmic'])(
   },
 );
 
+test('a tap on the one-tap button just after Confirm logs no second shock', async () => {
+  await startAdultCase();
+  await pressTestId('open-shock');
+  await confirmSheet();
+
+  await pressTestId('log-shock');
+
+  expect(getTimelineRows()).toHaveLength(1);
+});
+
 test('two presses of Confirm before the next render log once', async () => {
   await startAdultCase();
   await pressTestId('open-epinephrine');
@@ -255,6 +265,7 @@ describe('the drug sheet', () => {
     await enterText('Weight in kilograms', '80');
 
     await confirmSheet();
+    await advanceTime(1);
 
     expect(screen.getByTestId('log-antiarrhythmic')).toHaveAccessibleName('Log Lidocaine 40 mg IV');
   });

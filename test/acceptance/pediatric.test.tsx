@@ -261,3 +261,20 @@ test('a slow pulse logs the rhythm and continues CPR', async () => {
   expect(getTimelineDescriptions()).toEqual(['Rhythm: Organized']);
   expect(screen.getByTestId('next-step')).toHaveTextContent('Epinephrine due');
 });
+
+test('at 1.4 kg the row shows the volume of both offered doses', async () => {
+  await resumeChildCase(1.4);
+
+  expect(screen.getByText('0.1 or 0.14 mL of 0.1 mg/mL')).toBeOnTheScreen();
+});
+
+test('entering the weight from the shock sheet returns to it, prefilled', async () => {
+  await resumeChildCase(null);
+  await pressTestId('log-shock');
+  await pressButton(/Enter weight/);
+  await enterText('Weight in kilograms', '20');
+
+  await confirmSheet();
+
+  expect(screen.getByTestId('energy-input')).toHaveDisplayValue('40');
+});

@@ -34,9 +34,14 @@ describe('the metronome', () => {
     expect(audio.metronome).toEqual({ bpm: 110, isMuted: false });
   });
 
-  test('starts muted with sound off, and its toggle still works', async () => {
+  test('starts muted with sound off', async () => {
     const { audio } = await startAdultCase({ settings: { soundOn: false } });
+
     expect(audio.metronome.isMuted).toBe(true);
+  });
+
+  test('can be unmuted with sound off', async () => {
+    const { audio } = await startAdultCase({ settings: { soundOn: false } });
 
     await pressElement(getMetronomeToggle());
 
@@ -97,6 +102,12 @@ describe('after 5 minutes in the background', () => {
     const { audio } = await returnFromBackground();
 
     expect(audio).toMatchObject({ playedTones: ['cycle_end'], metronome: { isMuted: false } });
+  });
+
+  test('the rhythm sheet, which covers the banner, lists the missed alerts', async () => {
+    await returnFromBackground();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Missed: rhythm check at 14:02:00/);
   });
 
   test('one banner lists the missed alerts with their times', async () => {

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CauseCards } from '@/components/causes/CauseCards';
 import { CauseSummary } from '@/components/causes/CauseSummary';
-import { RowCard } from '@/components/ui/Card';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { getCauseAssessments } from '@/domain/case-queries';
-import { H_CAUSE_CODES } from '@/domain/causes';
 import { describeEventDetail } from '@/domain/event-description';
 
 /** The final status and note of each cause. They are corrected through their timeline events. */
@@ -20,10 +19,5 @@ export function CauseReview({ arrestCase }: { arrestCase: ArrestCase }): ReactNo
       <CauseSummary {...assessment} />
     </View>
   ));
-  return (
-    <>
-      <RowCard>{rows.slice(0, H_CAUSE_CODES.length)}</RowCard>
-      <RowCard>{rows.slice(H_CAUSE_CODES.length)}</RowCard>
-    </>
-  );
+  return <CauseCards rows={rows} />;
 }

@@ -45,8 +45,8 @@ export function ChecklistReview({ arrestCase }: { arrestCase: ArrestCase }): Rea
           </View>
         ))}
       </RowCard>
-      {getEvents(arrestCase, 'rearrest').length > 0 && (
-        <Footnote>The checklist started again when the pulse was lost.</Footnote>
+      {getEvents(arrestCase, 'rosc').length > 1 && (
+        <Footnote>These ticks are from after the last ROSC.</Footnote>
       )}
       <Footnote>{`${doneCount} of ${items.length} ticked. Suggested targets: check local protocol.`}</Footnote>
     </>

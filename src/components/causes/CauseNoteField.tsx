@@ -57,6 +57,7 @@ export function CauseNoteField({ label, initialNote, onFinish }: CauseNoteFieldP
       multiline
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
+      // There is no Confirm at which longer text could be rejected.
       maxLength={TEXT_LIMITS.note}
       characterLimit={TEXT_LIMITS.note}
       onChangeText={changeNote}

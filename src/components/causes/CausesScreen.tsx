@@ -3,18 +3,20 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { TimerStrip } from '@/components/live/TimerStrip';
-import { Card, RowCard } from '@/components/ui/Card';
+import { WarningBanner } from '@/components/live/WarningBanner';
+import { Card } from '@/components/ui/Card';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { getMissedAlerts } from '@/domain/alerts';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { getCauseAssessments, getPatient } from '@/domain/case-queries';
-import { H_CAUSE_CODES } from '@/domain/causes';
 import type { CauseCode } from '@/domain/causes';
 
+import { CauseCards } from './CauseCards';
 import { CauseRow } from './CauseRow';
 
 export function CausesScreen({ arrestCase }: { arrestCase: ArrestCase }): ReactNode {
@@ -44,6 +46,7 @@ export function CausesScreen({ arrestCase }: { arrestCase: ArrestCase }): ReactN
           <TimerStrip />
         </>
       }
+      footer={getMissedAlerts(arrestCase).length > 0 && <WarningBanner arrestCase={arrestCase} />}
     >
       <FormScrollView>
         {getPatient(arrestCase).patientType === 'pediatric' && (
@@ -54,8 +57,7 @@ export function CausesScreen({ arrestCase }: { arrestCase: ArrestCase }): ReactN
             />
           </Card>
         )}
-        <RowCard>{rows.slice(0, H_CAUSE_CODES.length)}</RowCard>
-        <RowCard>{rows.slice(H_CAUSE_CODES.length)}</RowCard>
+        <CauseCards rows={rows} />
       </FormScrollView>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { WeightBanner } from '@/components/patient/WeightBanner';
 import { WarningsSheet } from '@/components/sheets/WarningsSheet';
 import { DEVICE_WARNING_ICONS } from '@/components/shell/DeviceWarningRow';
 import { Banner } from '@/components/ui/Banner';
-import { acknowledgeMissedAlerts, describeAlert, getMissedAlerts } from '@/domain/alerts';
+import { acknowledgeMissedAlerts, describeMissedAlerts, getMissedAlerts } from '@/domain/alerts';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { getPatient } from '@/domain/case-queries';
 import { formatCount } from '@/domain/formatting';
@@ -21,8 +21,8 @@ const MAX_LISTED_ALERT_COUNT = 3;
 interface WarningBannerProps {
   arrestCase: ArrestCase;
   /** Whether the banner shares its row, which leaves room for titles only. */
-  isNarrow: boolean;
-  style: StyleProp<ViewStyle>;
+  isNarrow?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One banner for all warnings. Several are named, most urgent first, and open their list. */
@@ -57,7 +57,7 @@ export function WarningBanner({ arrestCase, isNarrow, style }: WarningBannerProp
         {...bannerProps}
         color="critical"
         icon={BellRing}
-        message={`Missed: ${missedAlerts.map(describeAlert).join(', ').toLowerCase()}`}
+        message={describeMissedAlerts(missedAlerts)}
         actionLabel="OK"
         onPress={() => runCommand(acknowledgeMissedAlerts())}
       />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { TimeField } from '@/components/sheets/TimeField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -26,14 +26,20 @@ function getConfirmLabel(patient: Patient | undefined, currentPatient: Patient):
 }
 
 function describeStartShift(shiftMs: number): string {
-  if (shiftMs === 0) return 'unchanged';
+  if (shiftMs === 0) return 'Not moved';
   return `${formatCountdown(Math.abs(shiftMs) / 1000)} ${shiftMs < 0 ? 'earlier' : 'later'}`;
 }
 
+export interface PatientSheetProps {
+  arrestCase: ArrestCase;
+  /** Returns to the form that asked for the weight. */
+  renderNextSheet?: (updatedCase: ArrestCase) => ReactElement;
+}
+
 /** Corrects the patient type, the weight and the start of the arrest during a case. */
-export function PatientSheet({ arrestCase }: { arrestCase: ArrestCase }): ReactNode {
+export function PatientSheet({ arrestCase, renderNextSheet }: PatientSheetProps): ReactNode {
   const { tryCommand } = useCaseActions(arrestCase.id);
-  const { closeSheet } = useOverlays();
+  const { closeSheet, openSheet } = useOverlays();
   const currentPatient = getPatient(arrestCase);
   const patientForm = usePatientForm(currentPatient);
   const { formState, handleSubmit } = patientForm.form;
@@ -44,14 +50,15 @@ export function PatientSheet({ arrestCase }: { arrestCase: ArrestCase }): ReactN
     const result = start.isOk
       ? tryCommand(combineCommands(moveStart(start.value), changePatient(patient)))
       : start;
-    if (result.isOk) closeSheet();
-    else startInput.setError(result.message);
+    if (!result.isOk) startInput.setError(result.message);
+    else if (renderNextSheet) openSheet(renderNextSheet(result.value.arrestCase));
+    else closeSheet();
   }
 
   return (
     <Sheet
       title="Patient"
-      isDirty={formState.isDirty}
+      isDirty={formState.isDirty || startInput.isDirty}
       confirmAction={{
         label: getConfirmLabel(patientForm.patient, currentPatient),
         onPress: handleSubmit(submitPatient),

@@ -1,10 +1,14 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
+import { PatientSheet } from '@/components/patient/PatientSheet';
+import { PATIENT_ICONS } from '@/components/patient/patient-icons';
 import { Card } from '@/components/ui/Card';
 import { FigureRow, FigureTile } from '@/components/ui/FigureTile';
+import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
-import { PATIENT_ICONS } from '@/components/patient/patient-icons';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { getDoses, getEvents, getPatient } from '@/domain/case-queries';
 import { describeEventDetail } from '@/domain/event-description';
@@ -12,6 +16,7 @@ import { formatAmount, formatClockTime, formatNumber } from '@/domain/formatting
 import { DRUG_LABELS } from '@/domain/labels';
 import { describePatient } from '@/domain/patient';
 import { getAntiarrhythmicTotals } from '@/domain/treatment-queries';
+import { useOverlays } from '@/hooks/useOverlays';
 
 function describeLastShock(joules: number | null | undefined): string {
   if (joules === undefined) return 'none given';
@@ -27,6 +32,7 @@ function describeOtherTreatment(arrestCase: ArrestCase): string {
 
 /** What the leader reads out at handover. */
 export function HandoverSummary({ arrestCase }: { arrestCase: ArrestCase }): ReactNode {
+  const { openSheet } = useOverlays();
   const patient = getPatient(arrestCase);
   const shocks = getEvents(arrestCase, 'shock');
   const epinephrineDoses = getDoses(arrestCase, 'epinephrine');
@@ -56,11 +62,17 @@ export function HandoverSummary({ arrestCase }: { arrestCase: ArrestCase }): Rea
         ))}
       </FigureRow>
       <Card>
-        <ListRow
-          leading={<IconBadge icon={PATIENT_ICONS[patient.patientType]} color="neutral" />}
-          title={describePatient(patient)}
-          subtitle={describeOtherTreatment(arrestCase)}
-        />
+        <Touchable
+          onPress={() => openSheet(<PatientSheet arrestCase={arrestCase} />)}
+          testID="open-patient"
+        >
+          <ListRow
+            leading={<IconBadge icon={PATIENT_ICONS[patient.patientType]} color="neutral" />}
+            title={describePatient(patient)}
+            subtitle={describeOtherTreatment(arrestCase)}
+            trailing={<Icon icon={ChevronRight} color="neutral" size="small" />}
+          />
+        </Touchable>
       </Card>
     </>
   );

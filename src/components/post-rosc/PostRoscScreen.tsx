@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { NoteSheet } from '@/components/sheets/NoteSheet';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow, RowButton } from '@/components/ui/ButtonRow';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Screen } from '@/components/ui/Screen';
 import type { ArrestCase } from '@/domain/arrest-case';
@@ -15,7 +15,6 @@ import { undoEventGroup } from '@/domain/event-commands';
 import { useCaseActions } from '@/hooks/useCaseActions';
 import { useCloseCase } from '@/hooks/useCaseNavigation';
 import { useOverlays } from '@/hooks/useOverlays';
-import { SPACING } from '@/theme';
 
 import { Checklist } from './Checklist';
 import { HandoverSummary } from './HandoverSummary';
@@ -28,7 +27,6 @@ export function PostRoscScreen({ arrestCase }: { arrestCase: ArrestCase }): Reac
   const roscEvent = getEndEvent(arrestCase);
   if (!roscEvent) return null;
 
-  const actionProps = { variant: 'secondary', size: 'regular', style: styles.action } as const;
   return (
     <Screen
       header={
@@ -43,25 +41,22 @@ export function PostRoscScreen({ arrestCase }: { arrestCase: ArrestCase }): Reac
       }
       footer={
         <>
-          <View style={styles.actions}>
-            <Button
-              {...actionProps}
+          <ButtonRow>
+            <RowButton
               icon={History}
               label="Timeline"
               onPress={() => router.navigate('/live/timeline')}
             />
-            <Button
-              {...actionProps}
+            <RowButton
               icon={NotebookPen}
               label="Note"
               onPress={() => openSheet(<NoteSheet arrestCase={arrestCase} />)}
             />
-            <Button
-              {...actionProps}
+            <RowButton
               label="Undo ROSC"
               onPress={() => runCommand(undoEventGroup(roscEvent.groupId))}
             />
-          </View>
+          </ButtonRow>
           <Button label="Save" onPress={() => closeCase(closeAfterRosc())} />
         </>
       }
@@ -73,8 +68,3 @@ export function PostRoscScreen({ arrestCase }: { arrestCase: ArrestCase }): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
-});

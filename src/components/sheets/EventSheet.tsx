@@ -47,7 +47,7 @@ export function EventSheet({
           : accessory
       }
       confirmAction={{ label: event ? 'Save changes' : confirmLabel, onPress: onConfirm }}
-      isDirty={isDirty}
+      isDirty={isDirty || timeInput.isDirty}
     >
       {children}
       {hasTimeField && (
@@ -58,8 +58,8 @@ export function EventSheet({
           stepsSec={TIME_STEPS_SEC}
           describeTime={(atMs) =>
             atMs < arrestCase.startedAtMs - 1000
-              ? 'before the start'
-              : `${formatElapsed(getElapsedSec(arrestCase.startedAtMs, atMs))} elapsed`
+              ? 'Before the arrest began'
+              : `${formatElapsed(getElapsedSec(arrestCase.startedAtMs, atMs))} into the arrest`
           }
         />
       )}

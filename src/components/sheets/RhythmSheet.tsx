@@ -9,10 +9,12 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
+import { describeMissedAlerts, getMissedAlerts } from '@/domain/alerts';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { isShockableRhythm } from '@/domain/case-event';
 import type { EventDetail, Rhythm } from '@/domain/case-event';
 import { getPatient } from '@/domain/case-queries';
+import { getCycleStartedAtMs } from '@/domain/timers';
 import { hasShockForRhythm } from '@/domain/treatment-queries';
 import { useCaseActions } from '@/hooks/useCaseActions';
 import { usePauseRemainingSec } from '@/hooks/useCaseTimers';
@@ -28,6 +30,10 @@ export function RhythmSheet({ arrestCase }: { arrestCase: ArrestCase }): ReactNo
   const { logNow } = useCaseActions(arrestCase.id);
   const { openSheet, closeSheet } = useOverlays();
   const { runLocked } = usePressLock();
+  // This sheet opens on return to the app, where it covers the banner that lists them.
+  const missedAlerts = getMissedAlerts(arrestCase).filter(
+    ({ deadlineAtMs }) => deadlineAtMs > getCycleStartedAtMs(arrestCase),
+  );
 
   function selectRhythm(rhythm: Rhythm): void {
     if (rhythm === 'organized') {
@@ -35,13 +41,10 @@ export function RhythmSheet({ arrestCase }: { arrestCase: ArrestCase }): ReactNo
       return;
     }
     const updatedCase = logNow({ type: 'rhythm', rhythm });
-    if (
-      updatedCase &&
-      isShockableRhythm(rhythm) &&
-      !hasShockForRhythm(updatedCase, clock.getNowMs())
-    ) {
+    const rhythmAtMs = clock.getNowMs();
+    if (updatedCase && isShockableRhythm(rhythm) && !hasShockForRhythm(updatedCase, rhythmAtMs)) {
       feedback.signalAlert(['shockable_rhythm']);
-      openSheet(<ShockSheet arrestCase={updatedCase} />);
+      openSheet(<ShockSheet arrestCase={updatedCase} rhythmAtMs={rhythmAtMs} />);
     } else {
       closeSheet();
     }
@@ -49,6 +52,9 @@ export function RhythmSheet({ arrestCase }: { arrestCase: ArrestCase }): ReactNo
 
   return (
     <RhythmCheckStep title="Rhythm check">
+      {missedAlerts.length > 0 && (
+        <FieldMessage color="critical" message={describeMissedAlerts(missedAlerts)} />
+      )}
       <RhythmOptions onSelect={(rhythm) => runLocked(() => selectRhythm(rhythm))} />
     </RhythmCheckStep>
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { ButtonRow, RowButton } from '@/components/ui/ButtonRow';
 import { Field } from '@/components/ui/Field';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { NUMBER_FIELD_PROPS } from '@/components/ui/FormField';
@@ -43,16 +43,16 @@ export function TimeField({
 }: TimeFieldProps): ReactNode {
   const styles = useStyles();
   const { initialMs, text, result, error, startEditing, setText, shiftTime } = timeInput;
-  const revealField = use(FocusedFieldContext);
+  const setFocusedField = use(FocusedFieldContext);
   const fieldRef = useRef<View>(null);
 
   useEffect(() => {
-    if (error) revealField?.(fieldRef.current);
-  }, [error, revealField]);
+    if (error) setFocusedField?.(fieldRef.current);
+  }, [error, setFocusedField]);
 
   function openEditor(): void {
     startEditing();
-    revealField?.(fieldRef.current);
+    setFocusedField?.(fieldRef.current);
   }
 
   return (
@@ -78,25 +78,26 @@ export function TimeField({
             variant="button"
             value={text}
             onChangeText={setText}
-            hint={result?.isOk ? describeTime(result.value) : undefined}
             testID="time-input"
           />
         )}
       </LabeledRow>
+      {result && !error && (
+        <AppText variant="caption" color="neutral" style={styles.hint}>
+          {result.isOk ? describeTime(result.value) : 'Hours, minutes and seconds'}
+        </AppText>
+      )}
       {error ? <FieldMessage color="critical" message={error} /> : null}
       {text !== null && (
-        <View style={styles.steps}>
+        <ButtonRow>
           {stepsSec.map((stepSec) => (
-            <Button
+            <RowButton
               key={stepSec}
-              variant="secondary"
-              size="regular"
               label={formatStep(stepSec)}
               onPress={() => shiftTime(stepSec)}
-              style={styles.step}
             />
           ))}
-        </View>
+        </ButtonRow>
       )}
     </View>
   );
@@ -113,7 +114,6 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  hint: { alignSelf: 'flex-end', marginTop: -SPACING.xs, paddingRight: SPACING.xs },
   promptText: { flex: 1 },
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  step: { flexGrow: 1 },
 }));

@@ -43,6 +43,7 @@ export function ResumeBanner({ activeCase }: { activeCase: ArrestCase }): ReactN
     useCaseStatusText(activeCase),
   ];
   const hasRosc = getPhase(activeCase) === 'post_rosc';
+  const isIdle = isCaseIdle(activeCase, nowMs);
   const actionProps = { variant: 'secondary', size: 'regular', style: styles.action } as const;
 
   return (
@@ -62,10 +63,10 @@ export function ResumeBanner({ activeCase }: { activeCase: ArrestCase }): ReactN
         </AppText>
         <Icon icon={ChevronRight} color="inverse" />
       </Touchable>
-      {hasRosc && (
+      {isIdle && hasRosc && (
         <Button {...actionProps} label="Save" onPress={() => closeCase(closeAfterRosc())} />
       )}
-      {!hasRosc && isCaseIdle(activeCase, nowMs) && (
+      {isIdle && !hasRosc && (
         <Button
           {...actionProps}
           label="End case"

@@ -34,6 +34,7 @@ export function AntiarrhythmicRow({ arrestCase }: { arrestCase: ArrestCase }): R
         <DrugLogButton
           arrestCase={arrestCase}
           drug={drug}
+          loggedCount={totals.reduce((sum, { doseCount }) => sum + doseCount, 0)}
           caption={DRUG_LABELS[drug]}
           onOpenSheet={openDrugSheet}
           testID="log-antiarrhythmic"

@@ -47,7 +47,9 @@ export function DoseGuidance({
   const suggestion = getInputSuggestion(priorCase, input, drug);
   const { summary, basis } = describeSuggestion(suggestion, input.route);
   const { weightKg } = getInputPatient(priorCase, input);
-  const caution = doseMg === null ? null : getDoseCaution(drug, doseMg, suggestion, weightKg);
+  const applicableSuggestion = input.route === 'other' ? null : suggestion;
+  const caution =
+    doseMg === null ? null : getDoseCaution(drug, doseMg, applicableSuggestion, weightKg);
 
   return (
     <>

@@ -13,6 +13,7 @@ interface DrugLogButtonProps {
   arrestCase: ArrestCase;
   drug: Drug;
   caption: string;
+  loggedCount: number;
   onOpenSheet: () => void;
   testID: string;
 }

@@ -9,7 +9,7 @@ import { LabeledRow } from '@/components/ui/LabeledRow';
 import { Pill } from '@/components/ui/Pill';
 import { Segments, createSegmentOptions } from '@/components/ui/Segments';
 import type { ArrestCase } from '@/domain/arrest-case';
-import type { CaseEvent, Drug, EventDetail } from '@/domain/case-event';
+import type { CaseEvent, Drug, EventDetail, Route } from '@/domain/case-event';
 import { getPatient } from '@/domain/case-queries';
 import {
   createDrugInput,
@@ -45,12 +45,13 @@ interface DrugSheetProps {
 export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetProps): ReactNode {
   const eventForm = useEventForm(arrestCase, event);
   const { priorCase, submitEvent } = eventForm;
+  const initialInput = event
+    ? createLoggedDrugInput(priorCase, event.detail)
+    : createDrugInput(priorCase, initialDrug);
   const { control, formState, handleSubmit, setValue, getValues } = useForm({
     resolver: zodResolver(drugInputSchema),
     mode: 'onTouched',
-    defaultValues: event
-      ? createLoggedDrugInput(priorCase, event.detail)
-      : createDrugInput(priorCase, initialDrug),
+    defaultValues: initialInput,
   });
   const input = useWatch({ control, compute: (values) => values });
   const { drug, route, doseText } = input;
@@ -62,6 +63,19 @@ export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetPro
 
   function updateDose(change: Partial<DrugInput>): void {
     setDoseText(getUpdatedDoseText(priorCase, getValues(), { ...getValues(), ...change }));
+  }
+
+  // A logged dose is a record, so a suggestion replaces it only for a different drug.
+  function selectDrug(nextDrug: DrugInput['drug']): void {
+    if (nextDrug === drug) return;
+    if (nextDrug === event?.detail.drug) setDoseText(initialInput.doseText);
+    else updateDose({ drug: nextDrug });
+    setValue('drug', nextDrug);
+  }
+
+  function selectRoute(nextRoute: Route): void {
+    if (!event) updateDose({ route: nextRoute });
+    setValue('route', nextRoute);
   }
 
   function submitDose(detail: EventDetail): void {
@@ -79,15 +93,7 @@ export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetPro
       confirmLabel={getConfirmLabel(doseMg, 'mg', route === 'other' ? '' : ROUTE_LABELS[route])}
       onConfirm={handleSubmit(submitDose)}
     >
-      <Segments
-        label="Drug"
-        options={DRUG_OPTIONS}
-        value={drug}
-        onChange={(nextDrug) => {
-          updateDose({ drug: nextDrug });
-          setValue('drug', nextDrug);
-        }}
-      />
+      <Segments label="Drug" options={DRUG_OPTIONS} value={drug} onChange={selectDrug} />
       {!event && hasAdultWeightField(priorCase, input) && (
         <LabeledRow label="Weight">
           <FormField
@@ -123,20 +129,16 @@ export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetPro
             onSelectDose={setDoseText}
           />
           {!event && <PriorDoses arrestCase={arrestCase} drug={drug} />}
-          {!event && doseText === '' && <WeightBanner arrestCase={arrestCase} />}
+          {!event && doseText === '' && (
+            <WeightBanner
+              arrestCase={arrestCase}
+              renderNextSheet={(updatedCase) => <DrugSheet arrestCase={updatedCase} drug={drug} />}
+            />
+          )}
         </>
       )}
       <LabeledRow label="Route">
-        <Segments
-          label="Route"
-          options={ROUTE_OPTIONS}
-          value={route}
-          onChange={(nextRoute) => {
-            // A logged dose is a record, not a suggestion, so it does not follow the route.
-            if (!event) updateDose({ route: nextRoute });
-            setValue('route', nextRoute);
-          }}
-        />
+        <Segments label="Route" options={ROUTE_OPTIONS} value={route} onChange={selectRoute} />
       </LabeledRow>
     </EventSheet>
   );

@@ -8,6 +8,8 @@ import { getUrgencyColor } from '@/components/live/urgency-colors';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import type { ArrestCase } from '@/domain/arrest-case';
+import { describeVolume } from '@/domain/dosing';
+import type { DoseSuggestion } from '@/domain/dosing';
 import { formatElapsed } from '@/domain/formatting';
 import { ROUTE_LABELS } from '@/domain/labels';
 import type { Urgency } from '@/domain/timers';
@@ -28,9 +30,15 @@ const URGENCY_LABELS: Record<Urgency, string> = {
   critical: 'Overdue',
 };
 
+/** Returns the volume of each dose that the button offers, or the formula if it offers none. */
+function describePreparation({ doseMg, exactDoseMg, formulaText }: DoseSuggestion): string {
+  const dosesMg = [doseMg, exactDoseMg].filter((value) => value !== null);
+  return dosesMg.length > 0 ? describeVolume('epinephrine', ...dosesMg) : (formulaText ?? '');
+}
+
 export function EpinephrineRow({ arrestCase }: { arrestCase: ArrestCase }): ReactNode {
   const { openSheet } = useOverlays();
-  const { volumeText, formulaText } = suggestNextDose(arrestCase, 'epinephrine');
+  const suggestion = suggestNextDose(arrestCase, 'epinephrine');
   const doseNumber = getNextDoseNumber(arrestCase, 'epinephrine');
   const openDrugSheet = (): void =>
     openSheet(<DrugSheet arrestCase={arrestCase} drug="epinephrine" />);
@@ -47,6 +55,7 @@ export function EpinephrineRow({ arrestCase }: { arrestCase: ArrestCase }): Reac
         <DrugLogButton
           arrestCase={arrestCase}
           drug="epinephrine"
+          loggedCount={doseNumber - 1}
           caption={`Dose ${doseNumber} · ${ROUTE_LABELS[getDefaultRoute(arrestCase)]}`}
           onOpenSheet={openDrugSheet}
           testID="log-epinephrine"
@@ -54,7 +63,7 @@ export function EpinephrineRow({ arrestCase }: { arrestCase: ArrestCase }): Reac
       }
     >
       <EpinephrineTime arrestCase={arrestCase} />
-      <TreatmentCaption>{volumeText ?? formulaText ?? ''}</TreatmentCaption>
+      <TreatmentCaption>{describePreparation(suggestion)}</TreatmentCaption>
     </TreatmentRow>
   );
 }

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +19,8 @@ interface LogButtonProps {
   detail: EventDetail | null;
   /** Evaluated at the tap. If it returns `true`, the sheet opens instead. */
   needsConfirmation?: () => boolean;
+  /** How many of this treatment the case has. */
+  loggedCount: number;
   label: string;
   captions: readonly string[];
   onOpenSheet: () => void;
@@ -28,6 +31,7 @@ export function LogButton({
   caseId,
   detail,
   needsConfirmation,
+  loggedCount,
   label,
   captions,
   onOpenSheet,
@@ -36,8 +40,15 @@ export function LogButton({
   const styles = useStyles();
   const { logButtonWidth } = useLiveLayout();
   const { logNow } = useCaseActions(caseId);
-  const { isLocked, runLocked } = usePressLock();
+  const { isLocked, runLocked, startLock } = usePressLock();
   const color = detail ? 'inverse' : 'primary';
+
+  // An entry made through the sheet locks this button too, so that it is not logged again here.
+  const previousCountRef = useRef(loggedCount);
+  useEffect(() => {
+    if (loggedCount > previousCountRef.current) startLock();
+    previousCountRef.current = loggedCount;
+  }, [loggedCount, startLock]);
 
   function handlePress(): void {
     if (isLocked) return;

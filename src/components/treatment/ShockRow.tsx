@@ -37,6 +37,7 @@ export function ShockRow({ arrestCase }: { arrestCase: ArrestCase }): ReactNode 
           caseId={arrestCase.id}
           detail={joules === null ? null : { type: 'shock', joules }}
           label={joules === null ? 'Enter energy' : `Log ${formatAmount(joules, 'J')}`}
+          loggedCount={shocks.length}
           captions={caption ? [caption] : []}
           onOpenSheet={openShockSheet}
           testID="log-shock"

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -20,7 +21,9 @@ import { RHYTHM_LABELS } from '@/domain/labels';
 import { getEnergyPresets } from '@/domain/shock-energy';
 import { suggestNextShock } from '@/domain/treatment-queries';
 import { useEventForm } from '@/hooks/useEventForm';
+import type { TimeInput } from '@/hooks/useTimeInput';
 import { useSettings } from '@/hooks/useSettings';
+import { useStores } from '@/providers/AppProvider';
 
 import { SuggestionPanel } from './SuggestionPanel';
 import { getConfirmLabel } from './confirm-label';
@@ -30,11 +33,14 @@ const shockFormSchema = z.object({ joules: energyInputSchema });
 interface ShockSheetProps {
   arrestCase: ArrestCase;
   event?: CaseEvent<'shock'>;
+  /** The time of the shockable rhythm that opened this sheet. */
+  rhythmAtMs?: number;
 }
 
-export function ShockSheet({ arrestCase, event }: ShockSheetProps): ReactNode {
+export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): ReactNode {
   const eventForm = useEventForm(arrestCase, event);
-  const { priorCase, submitEvent } = eventForm;
+  const { priorCase, submitEvent, timeInput } = eventForm;
+  useRhythmTimeAtCycleEnd(timeInput, rhythmAtMs);
   const { adultShockJoules } = useSettings().settings;
   const suggestion = suggestNextShock(priorCase, adultShockJoules);
   const presets = getEnergyPresets(getPatient(priorCase), adultShockJoules);
@@ -101,7 +107,27 @@ export function ShockSheet({ arrestCase, event }: ShockSheetProps): ReactNode {
           previousJoules !== null && `previous shock ${formatAmount(previousJoules, 'J')}`,
         ]}
       />
-      {!event && energyText === '' && <WeightBanner arrestCase={arrestCase} />}
+      {!event && energyText === '' && (
+        <WeightBanner
+          arrestCase={arrestCase}
+          renderNextSheet={(updatedCase) => (
+            <ShockSheet arrestCase={updatedCase} rhythmAtMs={rhythmAtMs} />
+          )}
+        />
+      )}
     </EventSheet>
   );
+}
+
+/**
+ * Replaces "Now" with `rhythmAtMs` if the sheet is still open when the cycle ends. Logged as now,
+ * the shock would count as the answer to the next rhythm and suppress its defibrillation alert.
+ */
+function useRhythmTimeAtCycleEnd(timeInput: TimeInput, rhythmAtMs: number | undefined): void {
+  const { rhythmPromptStore } = useStores();
+  const handlePromptChange = useEffectEvent(() => {
+    const hasCycleEnded = rhythmPromptStore.getState().pendingAlert !== null;
+    if (hasCycleEnded && rhythmAtMs && timeInput.text === null) timeInput.startEditing(rhythmAtMs);
+  });
+  useEffect(() => rhythmPromptStore.subscribe(() => handlePromptChange()), [rhythmPromptStore]);
 }
