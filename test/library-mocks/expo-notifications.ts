@@ -12,6 +12,7 @@ function createInitialState() {
     promptResponse: 'granted',
     channels: new Map(),
     scheduledRequests: new Map(),
+    deliveredIds: new Set(),
     foregroundHandler: null,
     lastResponse: null,
     responseListeners: new Set<(response: object) => void>(),
@@ -50,6 +51,10 @@ export const scheduleNotificationAsync = jest.fn(async (request) => {
 
 export const cancelAllScheduledNotificationsAsync = jest.fn(async () => {
   notificationState.scheduledRequests.clear();
+});
+
+export const dismissAllNotificationsAsync = jest.fn(async () => {
+  notificationState.deliveredIds.clear();
 });
 
 export function setNotificationHandler(handler) {

@@ -2,7 +2,7 @@ import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
 import type { Audio, MetronomeOutput } from './interfaces';
 import { startMetronomePlayer, type MetronomePlayer } from './metronome-player';
-import { ignoreFailure } from './task-queue';
+import { ignoreFailure } from './ignore-failure';
 import { createToneQueue } from './tone-queue';
 
 const AUDIO_MODE: AudioMode = {

@@ -41,7 +41,7 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): void;
-  /** Cancels every scheduled notification, then schedules `alerts`. Deadlines are in system time. */
+  /** Replaces all scheduled and delivered notifications with `alerts`. Deadlines are in system time. */
   replaceSchedule(alerts: readonly Alert[], preferences: AlertPreferences): Promise<void>;
   /** Reports each tap on a notification, including the one that launched the app. */
   subscribeToTap(listener: () => void): Unsubscribe;

@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { KeepAwake } from './interfaces';
-import { createTaskQueue, ignoreFailure } from './task-queue';
+import { ignoreFailure } from './ignore-failure';
+import { createTaskQueue } from './task-queue';
 
 const LOCK_TAG = 'active-case';
 

@@ -34,6 +34,14 @@ beforeEach(() => {
 });
 
 describe('replaceSchedule', () => {
+  test('removes delivered notifications from the tray', async () => {
+    notificationState.deliveredIds.add('epinephrine_limit');
+
+    await notifications.replaceSchedule([], PREFERENCES);
+
+    expect(notificationState.deliveredIds.size).toBe(0);
+  });
+
   test('schedules each alert for its deadline', async () => {
     await notifications.replaceSchedule([CYCLE_END, REMINDER], PREFERENCES);
 

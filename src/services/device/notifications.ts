@@ -3,6 +3,7 @@ import {
   addNotificationResponseReceivedListener,
   cancelAllScheduledNotificationsAsync,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
@@ -16,7 +17,8 @@ import { alertTypeSchema, type Alert, type AlertType } from '@/domain/arrest-cas
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { AlertPreferences, NotificationPermission, Notifications } from './interfaces';
 import { buildChannel, buildContent, getChannelId } from './notification-content';
-import { createTaskQueue, ignoreFailure } from './task-queue';
+import { ignoreFailure } from './ignore-failure';
+import { createTaskQueue } from './task-queue';
 
 /**
  * A failed call counts as `denied`, so that the user is warned. Android 13 and later also report
@@ -92,6 +94,8 @@ export function createNotifications(): Notifications {
         // If cancelling fails, each new request still replaces the one with its identifier.
         await cancelAllScheduledNotificationsAsync().catch(ignoreFailure);
         for (const alert of alerts) await scheduleAlert(alert, preferences).catch(ignoreFailure);
+        // A delivered "dose is overdue" must not stay in the tray after the dose or the case.
+        await dismissAllNotificationsAsync();
       }),
     subscribeToTap(listener) {
       function handleTap(): void {

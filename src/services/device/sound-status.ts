@@ -10,7 +10,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { SoundStatus, SoundStatusMonitor } from './interfaces';
-import { ignoreFailure } from './task-queue';
+import { ignoreFailure } from './ignore-failure';
 
 // react-native-volume-manager throws on import where it is not linked, so only the release entry
 // imports this module.

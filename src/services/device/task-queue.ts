@@ -1,7 +1,6 @@
-export type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
+import { ignoreFailure } from './ignore-failure';
 
-/** A rejection handler for a device call whose failure has no remedy. */
-export function ignoreFailure(): void {}
+export type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
 
 /** Runs tasks one at a time, in order. A failed task neither rejects nor blocks later tasks. */
 export function createTaskQueue(): EnqueueTask {

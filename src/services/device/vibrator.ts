@@ -6,7 +6,7 @@ import {
 } from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 import type { Vibrator } from './interfaces';
-import { ignoreFailure } from './task-queue';
+import { ignoreFailure } from './ignore-failure';
 
 /** Three pulses, as alternating off and on durations. */
 export const ANDROID_ALERT_PATTERN_MS = [0, 400, 200, 400, 200, 400];
