@@ -1,4 +1,4 @@
-import { DevSettings } from 'react-native';
+import { registerDevMenuItems } from 'expo-dev-client';
 
 import { createBackButton } from '@/services/device/back-button';
 import { createScreenReader } from '@/services/device/screen-reader';
@@ -6,11 +6,12 @@ import type { Services } from '@/services/services';
 
 import type { MenuItems } from './menu-items';
 
-/** Adds the items to React Native's developer menu, and returns the phone's own adapters. */
+/** Adds the items to the development build's menu, and returns the phone's own adapters. */
 export function setUpPhoneHost(
   menuItems: MenuItems,
 ): Pick<Services, 'backButton' | 'screenReader'> {
-  for (const [label, runAction] of Object.entries(menuItems))
-    DevSettings.addMenuItem(label, runAction);
+  void registerDevMenuItems(
+    Object.entries(menuItems).map(([name, callback]) => ({ name, callback })),
+  );
   return { backButton: createBackButton(), screenReader: createScreenReader() };
 }
