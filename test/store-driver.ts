@@ -20,7 +20,7 @@ async function launchApp(serviceOverrides) {
   const stores = startApp(services);
   await jest.advanceTimersByTimeAsync(0);
   const getCase = () => stores.caseStore.getState().activeCase;
-  const runCommand = (command) => stores.caseStore.getState().runCommand(getCase().id, command);
+  const runCommand = (command) => stores.caseStore.getState().applyCommand(getCase().id, command);
   return {
     ...stores,
     ...services,

@@ -45,8 +45,8 @@ test.each([
   [788, [0, 5, 10]],
   [4500, [0, 15, 30, 45, 60, 75]],
   [30_000, [0, 120, 240, 360, 480]],
-])('a case of %i s has ticks at %j minutes', (durationSec, expectedTicksMin) => {
-  expect(getCasePlot(buildCase(), durationSec).ticksMin).toEqual(expectedTicksMin);
+])('a case of %i s has ticks at %j minutes', (durationSec, expectedTicksMinutes) => {
+  expect(getCasePlot(buildCase(), durationSec).ticksMinutes).toEqual(expectedTicksMinutes);
 });
 
 test('the text alternative names every series and interval', () => {

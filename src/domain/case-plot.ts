@@ -10,7 +10,7 @@ export type SeriesKey = keyof typeof SERIES_LABELS;
 
 /** Plotted even without events, since the absence of a shock or dose matters in a review. */
 const REQUIRED_SERIES_KEYS: readonly SeriesKey[] = ['rhythm', 'shock', 'epinephrine'];
-const TICK_STEPS_MIN = [1, 2, 5, 10, 15, 30];
+const TICK_STEPS_MINUTES = [1, 2, 5, 10, 15, 30];
 const MAX_TICK_COUNT = 6;
 const MIN_AXIS_SEC = 60;
 
@@ -31,19 +31,19 @@ export interface CasePlot {
   series: PlotSeries[];
   roscIntervals: RoscInterval[];
   axisEndSec: number;
-  ticksMin: number[];
+  ticksMinutes: number[];
 }
 
 function getSeriesKey({ detail }: CaseEvent<'rhythm' | 'shock' | 'drug'>): SeriesKey {
   return detail.type === 'drug' ? detail.drug : detail.type;
 }
 
-function getTicksMin(axisEndMin: number): number[] {
-  const minStepMin = axisEndMin / MAX_TICK_COUNT;
-  const hourlyStepMin = (Math.floor(minStepMin / 60) + 1) * 60;
-  const stepMin = TICK_STEPS_MIN.find((step) => step > minStepMin) ?? hourlyStepMin;
-  const tickCount = Math.floor(axisEndMin / stepMin) + 1;
-  return Array.from({ length: tickCount }, (_, index) => index * stepMin);
+function getTicksMinutes(axisEndMinutes: number): number[] {
+  const minStepMinutes = axisEndMinutes / MAX_TICK_COUNT;
+  const hourlyStepMinutes = (Math.floor(minStepMinutes / 60) + 1) * 60;
+  const stepMinutes = TICK_STEPS_MINUTES.find((step) => step > minStepMinutes) ?? hourlyStepMinutes;
+  const tickCount = Math.floor(axisEndMinutes / stepMinutes) + 1;
+  return Array.from({ length: tickCount }, (_, index) => index * stepMinutes);
 }
 
 export function getCasePlot(arrestCase: ArrestCase, durationSec: number): CasePlot {
@@ -66,7 +66,7 @@ export function getCasePlot(arrestCase: ArrestCase, durationSec: number): CasePl
   });
 
   const axisEndSec = Math.max(durationSec, MIN_AXIS_SEC);
-  return { series, roscIntervals, axisEndSec, ticksMin: getTicksMin(axisEndSec / 60) };
+  return { series, roscIntervals, axisEndSec, ticksMinutes: getTicksMinutes(axisEndSec / 60) };
 }
 
 export function describeRoscInterval({ startSec, endSec }: RoscInterval): string {

@@ -7,7 +7,7 @@ export const H_CAUSE_CODES = [
   'hypo_hyperkalemia',
   'hypothermia',
 ] as const;
-export const T_CAUSE_CODES = [
+const T_CAUSE_CODES = [
   'tension_pneumothorax',
   'tamponade',
   'toxins',
@@ -17,7 +17,7 @@ export const T_CAUSE_CODES = [
 export const CAUSE_CODES = [...H_CAUSE_CODES, ...T_CAUSE_CODES] as const;
 export type CauseCode = (typeof CAUSE_CODES)[number];
 
-export const CAUSE_STATUSES = ['not_assessed', 'suspected', 'ruled_out', 'treated'] as const;
+const CAUSE_STATUSES = ['not_assessed', 'suspected', 'ruled_out', 'treated'] as const;
 export type CauseStatus = (typeof CAUSE_STATUSES)[number];
 
 export const causeCodeSchema = z.enum(CAUSE_CODES);

@@ -1,3 +1,4 @@
+import { clampValue } from './clamp';
 import { normalizeDigits } from './decimal-input';
 import { createFailure, createSuccess } from './result';
 import type { Result } from './result';
@@ -54,6 +55,6 @@ export function parseClockTimeInput(text: string, referenceMs: number): Result<n
 
 /** Clamps `timestampMs` to a bound in the same clock second, since times are typed to the second. */
 export function clampWithinSecond(timestampMs: number, minMs: number, maxMs: number): number {
-  const clampedMs = Math.min(Math.max(timestampMs, minMs), maxMs);
+  const clampedMs = clampValue(timestampMs, minMs, maxMs);
   return Math.floor(clampedMs / 1000) === Math.floor(timestampMs / 1000) ? clampedMs : timestampMs;
 }

@@ -1,5 +1,6 @@
 import { isShockableRhythm } from './case-event';
 import type { CaseSummary } from './case-summary';
+import { clampValue } from './clamp';
 import { getTimeInterval } from './date-range';
 import type { DateRange } from './date-range';
 import type { PatientType } from './patient';
@@ -85,7 +86,7 @@ export function calculatePercent({ matchCount, caseCount }: Proportion): number 
   if (caseCount === 0) return null;
   const percent = Math.round((100 * matchCount) / caseCount);
   const isPartial = matchCount > 0 && matchCount < caseCount;
-  return isPartial ? Math.min(Math.max(percent, 1), 99) : percent;
+  return isPartial ? clampValue(percent, 1, 99) : percent;
 }
 
 function calculateProportion(

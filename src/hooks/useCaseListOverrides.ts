@@ -1,11 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { CaseListOverrides } from '@/domain/case-history';
 import { getCaseListItem } from '@/domain/case-summary';
 import { useStores } from '@/providers/AppProvider';
-import type { StorageWrite, WriteQueueState } from '@/services/storage/write-queue';
+import type { StorageWrite } from '@/services/storage/write-queue';
 import { affectsClosedCases, getPendingCases } from '@/stores/saved-case-cache';
 
 /** Ignores the writes of the active case, so that a tap on the live screen renders nothing here. */
@@ -38,13 +36,4 @@ export function useCaseListOverrides(): CaseListOverrides {
   );
 
   return overrides;
-}
-
-function selectUnsavedCaseIds({ hasFailed, pendingWrites }: WriteQueueState): string[] {
-  return hasFailed ? [...getOverrides(pendingWrites).keys()] : [];
-}
-
-/** Returns the IDs of the closed cases in and behind a failed write. */
-export function useUnsavedCaseIds(): readonly string[] {
-  return useStore(useStores().writeQueue, useShallow(selectUnsavedCaseIds));
 }

@@ -57,7 +57,7 @@ export function createCaseActions(
   }
 
   function tryCommand(command: CaseCommand): Result<CaseChange> {
-    const result = caseStore.getState().runCommand(caseId, command);
+    const result = caseStore.getState().applyCommand(caseId, command);
     if (result.isOk) reportChange(result.value);
     return result;
   }

@@ -25,7 +25,7 @@ export interface CaseState {
   /** Makes a stored case the active one. Does nothing while a case is active. */
   hydrateActiveCase: (storedCase: ArrestCase) => void;
   /** Runs `command` on the active case or on a loaded closed case, then queues the write. */
-  runCommand: (caseId: string, command: CaseCommand) => Result<CaseChange>;
+  applyCommand: (caseId: string, command: CaseCommand) => Result<CaseChange>;
   deleteCase: (caseId: string) => void;
 }
 
@@ -72,7 +72,7 @@ export function createCaseStore(
         clock.resetOffset(Math.max(getLastActivityAtMs(storedCase), ...firedAtMs));
         set({ activeCase: storedCase });
       },
-      runCommand(caseId, command) {
+      applyCommand(caseId, command) {
         const previousCase = findCase(caseId);
         if (!previousCase) return createFailure('This case was deleted.');
         const result = command(previousCase, { nowMs: clock.getNowMs(), createId });

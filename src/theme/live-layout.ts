@@ -1,3 +1,5 @@
+import { clampValue } from '@/domain/clamp';
+
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from './metrics';
 
 /** Sizes on the live screen. They depend on the phone and never on the case, so nothing moves. */
@@ -7,6 +9,7 @@ export interface LiveLayout {
   maxFontScale: number;
   margin: number;
   gap: number;
+  topBarHeight: number;
   ringSize: number;
   epinephrineRowHeight: number;
   treatmentRowHeight: number;
@@ -25,17 +28,15 @@ const MAX_FONT_SCALE = 1.3;
 /** The height that the rows take at a font scale of 1, which grows with that scale. */
 const SCALED_ROWS_HEIGHT = 320;
 const ROW_HEIGHTS = {
-  minimal: { epinephrine: 76, treatment: 56, protocolNote: 16, quickButton: 54 },
+  minimal: { epinephrine: 74, treatment: 56, protocolNote: 16, quickButton: 53 },
   compact: { epinephrine: 82, treatment: 58, protocolNote: 20, quickButton: 56 },
   regular: { epinephrine: 86, treatment: 60, protocolNote: 24, quickButton: 60 },
 };
+const TOP_BAR_HEIGHT = 53;
+const LOG_BUTTON_WIDTH = 110;
 const RING_SIZE = { compact: 136, min: 156, max: 220 };
 /** The controls beside the ring need this width. */
 const CONTROL_COLUMN_WIDTH = 180;
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 export function getLiveLayout(
   windowWidth: number,
@@ -61,13 +62,14 @@ export function getLiveLayout(
     maxFontScale,
     margin,
     gap: isCompact ? SPACING.xs : SPACING.sm,
+    topBarHeight: Math.ceil(TOP_BAR_HEIGHT * scale),
     ringSize: isCompact
       ? RING_SIZE.compact
       : clampValue(fittingRingSize, RING_SIZE.min, RING_SIZE.max),
     epinephrineRowHeight: heights.epinephrine * scale,
     treatmentRowHeight: heights.treatment * scale,
     protocolNoteHeight: heights.protocolNote * scale,
-    logButtonWidth: 110 * clampValue(width / SMALLEST_WIDTH, 1, MAX_FONT_SCALE),
+    logButtonWidth: LOG_BUTTON_WIDTH * clampValue(width / SMALLEST_WIDTH, 1, MAX_FONT_SCALE),
     quickButtonHeight: heights.quickButton * scale,
     timelineRowHeight: Math.ceil((MIN_TARGET_SIZE + 1) * scale),
   };

@@ -154,8 +154,8 @@ describe('reads', () => {
     expect(screen.getByText('Case 35')).toBeOnTheScreen();
   });
 
-  test('a tap on the live screen neither renders nor refetches History', async () => {
-    const { storage } = await openHistory(buildDailyCases(3));
+  test('a tap on the live screen does not render History', async () => {
+    await openHistory(buildDailyCases(3));
     await openTab('Home');
     await pressButton('Adult arrest');
     const getListProps = () => screen.getByTestId('history-list', { hidden: true }).props;
@@ -165,6 +165,15 @@ describe('reads', () => {
 
     // Any render creates a new props object.
     expect(getListProps() === previousProps).toBe(true);
+  });
+
+  test('a tap on the live screen does not refetch History', async () => {
+    const { storage } = await openHistory(buildDailyCases(3));
+    await openTab('Home');
+    await pressButton('Adult arrest');
+
+    await pressTestId('log-epinephrine');
+
     expect(storage.listClosedCases).toHaveBeenCalledTimes(1);
   });
 

@@ -25,7 +25,7 @@ export function CaseDetailScreen({ caseId }: { caseId: string }): ReactNode {
   // Stays on screen during the back transition, in place of the not-found state.
   const [deletedCase, setDeletedCase] = useState<ArrestCase | null>(null);
   const arrestCase = savedCase ?? deletedCase;
-  const summary = arrestCase && getCaseListItem(arrestCase);
+  const listItem = arrestCase && getCaseListItem(arrestCase);
 
   function leaveDeletedCase(): void {
     setDeletedCase(arrestCase);
@@ -36,17 +36,17 @@ export function CaseDetailScreen({ caseId }: { caseId: string }): ReactNode {
     openDialog(<DeleteCaseDialog caseId={caseId} onDeleted={leaveDeletedCase} />);
   }
 
-  if (arrestCase && summary) {
+  if (arrestCase && listItem) {
     const deleteButton = (
       <IconButton icon={Trash2} color="critical" label="Delete case" onPress={requestDeletion} />
     );
     return (
       <Screen
         header={
-          <StackHeader title={formatCaseTitle(summary.startedAtMs)} accessory={deleteButton} />
+          <StackHeader title={formatCaseTitle(listItem.startedAtMs)} accessory={deleteButton} />
         }
       >
-        <CaseReview arrestCase={arrestCase} summary={summary} />
+        <CaseReview arrestCase={arrestCase} listItem={listItem} />
       </Screen>
     );
   }

@@ -9,7 +9,7 @@ import { MISSING_VALUE_TEXT, formatCount, formatElapsed } from '@/domain/formatt
 
 interface CaseFiguresProps {
   arrestCase: ArrestCase;
-  summary: CaseListItem;
+  listItem: CaseListItem;
 }
 
 function formatFirstTime(elapsedSec: number | null): string {
@@ -21,15 +21,15 @@ function describeDuration(arrestCase: ArrestCase, outcome: Outcome): string {
   return getEvents(arrestCase, 'rearrest').length > 0 ? 'to final ROSC' : 'to ROSC';
 }
 
-export function CaseFigures({ arrestCase, summary }: CaseFiguresProps): ReactNode {
+export function CaseFigures({ arrestCase, listItem }: CaseFiguresProps): ReactNode {
   const { firstShockSec, firstEpinephrineSec, shockCount } = getTreatmentMetrics(arrestCase);
   const doseCount = getDoses(arrestCase, 'epinephrine').length;
   return (
     <FigureRow>
       <FigureTile
         label="Duration"
-        value={formatElapsed(summary.durationSec)}
-        caption={describeDuration(arrestCase, summary.outcome)}
+        value={formatElapsed(listItem.durationSec)}
+        caption={describeDuration(arrestCase, listItem.outcome)}
       />
       <FigureTile
         label="First shock"

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { TimelineRow } from '@/components/timeline/TimelineRow';
-import { Footnote } from '@/components/ui/SectionLabel';
+import { Footnote } from '@/components/ui/Footnote';
 import { Segments, createSegmentOptions } from '@/components/ui/Segments';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { getCasePlot } from '@/domain/case-plot';
@@ -27,7 +27,7 @@ const SECTION_OPTIONS = createSegmentOptions(SECTION_LABELS);
 
 interface CaseReviewProps {
   arrestCase: ArrestCase;
-  summary: CaseListItem;
+  listItem: CaseListItem;
 }
 
 function describeStart(startedAtMs: number): string {
@@ -35,7 +35,7 @@ function describeStart(startedAtMs: number): string {
 }
 
 /** A closed case as one virtualized list, whose rows are the timeline. */
-export function CaseReview({ arrestCase, summary }: CaseReviewProps): ReactNode {
+export function CaseReview({ arrestCase, listItem }: CaseReviewProps): ReactNode {
   const styles = useStyles();
   const unsavedEventIds = useUnsavedEventIds();
   const [section, setSection] = useState<keyof typeof SECTION_LABELS>('timeline');
@@ -49,9 +49,9 @@ export function CaseReview({ arrestCase, summary }: CaseReviewProps): ReactNode 
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.cards}>
-          <SummaryCard summary={summary} firstRhythm={getFirstRhythm(arrestCase)} />
-          <CaseFigures arrestCase={arrestCase} summary={summary} />
-          <StripPlot plot={getCasePlot(arrestCase, summary.durationSec)} />
+          <SummaryCard listItem={listItem} firstRhythm={getFirstRhythm(arrestCase)} />
+          <CaseFigures arrestCase={arrestCase} listItem={listItem} />
+          <StripPlot plot={getCasePlot(arrestCase, listItem.durationSec)} />
           <Segments
             label="Section"
             options={SECTION_OPTIONS}

@@ -6,7 +6,7 @@ import { ChecklistRow } from '@/components/post-rosc/ChecklistRow';
 import { Card, RowCard } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
-import { Footnote } from '@/components/ui/SectionLabel';
+import { Footnote } from '@/components/ui/Footnote';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { getEvents } from '@/domain/case-queries';
 import { formatClockTime } from '@/domain/formatting';

@@ -22,12 +22,12 @@ const caseFormSchema = z.object({
 });
 
 /** Edits the label and the outcome of a closed case. */
-export function EditCaseSheet({ summary }: { summary: CaseListItem }): ReactNode {
-  const { runCommand } = useCaseActions(summary.id);
+export function EditCaseSheet({ listItem }: { listItem: CaseListItem }): ReactNode {
+  const { runCommand } = useCaseActions(listItem.id);
   const { closeSheet } = useOverlays();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(caseFormSchema),
-    defaultValues: { label: summary.label ?? '', outcome: summary.outcome },
+    defaultValues: { label: listItem.label ?? '', outcome: listItem.outcome },
   });
   const { field: outcomeField } = useController({ control, name: 'outcome' });
 

@@ -5,6 +5,7 @@ import Svg, { Path, Rect, Text } from 'react-native-svg';
 
 import { TREATMENT_ICONS } from '@/components/treatment/treatment-icons';
 import type { CasePlot, SeriesKey } from '@/domain/case-plot';
+import { clampValue } from '@/domain/clamp';
 import { useColors } from '@/providers/ThemeProvider';
 import { FIXED_AREA_MAX_FONT_SCALE, FONT_FAMILY, SPACING, TEXT_STYLES } from '@/theme';
 import type { ColorRole } from '@/theme';
@@ -35,11 +36,12 @@ export function PlotArea({ plot }: { plot: CasePlot }): ReactNode {
 function PlotSvg({ plot, width }: { plot: CasePlot; width: number }): ReactNode {
   const { border, foreground, tint } = useColors();
   const fontScale = Math.min(useWindowDimensions().fontScale, FIXED_AREA_MAX_FONT_SCALE);
-  const { series, roscIntervals, axisEndSec, ticksMin } = plot;
+  const { series, roscIntervals, axisEndSec, ticksMinutes } = plot;
   const gridHeight = series.length * PLOT_ROW_HEIGHT;
   const pointsPerSec = (width - 2 * AXIS_INSET) / axisEndSec;
-  const markerWidth = Math.min(
-    Math.max(MARKER_SPAN_SEC * pointsPerSec, MARKER_WIDTH.min),
+  const markerWidth = clampValue(
+    MARKER_SPAN_SEC * pointsPerSec,
+    MARKER_WIDTH.min,
     MARKER_WIDTH.max,
   );
 
@@ -64,7 +66,7 @@ function PlotSvg({ plot, width }: { plot: CasePlot; width: number }): ReactNode 
         />
       ))}
       <Path
-        d={createLinesPath(ticksMin.map((tickMin) => tickMin * 60))}
+        d={createLinesPath(ticksMinutes.map((tickMinutes) => tickMinutes * 60))}
         stroke={border}
         strokeDasharray="2 3"
       />
@@ -90,17 +92,17 @@ function PlotSvg({ plot, width }: { plot: CasePlot; width: number }): ReactNode 
           strokeLinecap="round"
         />
       ))}
-      {ticksMin.map((tickMin) => (
+      {ticksMinutes.map((tickMinutes) => (
         <Text
-          key={tickMin}
-          x={getX(tickMin * 60)}
+          key={tickMinutes}
+          x={getX(tickMinutes * 60)}
           y={getRowY(series.length) + SPACING.xs}
           textAnchor="middle"
           fontFamily={FONT_FAMILY.regular}
           fontSize={Number(TEXT_STYLES.caption.fontSize) * fontScale}
           fill={foreground.neutral}
         >
-          {tickMin}
+          {tickMinutes}
         </Text>
       ))}
     </Svg>

@@ -18,13 +18,13 @@ import { SPACING } from '@/theme';
 import { EditCaseSheet } from './EditCaseSheet';
 
 interface SummaryCardProps {
-  summary: CaseListItem;
+  listItem: CaseListItem;
   firstRhythm: Rhythm | null;
 }
 
-export function SummaryCard({ summary, firstRhythm }: SummaryCardProps): ReactNode {
+export function SummaryCard({ listItem, firstRhythm }: SummaryCardProps): ReactNode {
   const { openSheet } = useOverlays();
-  const { label, outcome, patient } = summary;
+  const { label, outcome, patient } = listItem;
   const rhythmText = firstRhythm
     ? `first rhythm ${RHYTHM_LABELS[firstRhythm]}`
     : 'no rhythm logged';
@@ -32,7 +32,7 @@ export function SummaryCard({ summary, firstRhythm }: SummaryCardProps): ReactNo
   return (
     <Card>
       <Touchable
-        onPress={() => openSheet(<EditCaseSheet summary={summary} />)}
+        onPress={() => openSheet(<EditCaseSheet listItem={listItem} />)}
         accessibilityHint="Edits the label and the outcome"
         style={styles.content}
         testID="edit-case"

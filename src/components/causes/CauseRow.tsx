@@ -29,12 +29,12 @@ export function CauseRow({
   onToggle,
 }: CauseRowProps): ReactNode {
   const { runCommand } = useCaseActions(caseId);
-  const revealField = use(FocusedFieldContext);
+  const setFocusedField = use(FocusedFieldContext);
   const rowRef = useRef<View>(null);
 
   useEffect(() => {
-    if (isExpanded) revealField?.(rowRef.current);
-  }, [isExpanded, revealField]);
+    if (isExpanded) setFocusedField?.(rowRef.current);
+  }, [isExpanded, setFocusedField]);
 
   return (
     <View ref={rowRef} collapsable={false}>

@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { getHistoryRows } from '@/domain/case-history';
 import type { CaseHistory } from '@/hooks/useCaseHistory';
-import { useUnsavedCaseIds } from '@/hooks/useCaseListOverrides';
+import { useUnsavedCaseIds } from '@/hooks/useUnsavedCaseIds';
 import { SPACING } from '@/theme';
 
 import { CaseCard } from './CaseCard';

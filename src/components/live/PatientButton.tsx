@@ -26,7 +26,7 @@ export function PatientButton({ arrestCase }: { arrestCase: ArrestCase }): React
   const color = isChild ? 'pediatric' : 'primary';
   const typeLabel = isChild ? 'Child' : 'Adult';
   const weightText = weightKg === null ? '? kg' : formatAmount(weightKg, 'kg');
-  const hasRoomForIcon = !isWeightEstimated && weightText.length <= '102.5 kg'.length;
+  const isIconVisible = !isWeightEstimated && weightText.length <= '102.5 kg'.length;
 
   return (
     <Touchable
@@ -35,7 +35,7 @@ export function PatientButton({ arrestCase }: { arrestCase: ArrestCase }): React
       style={[styles.button, isChild && styles.childButton, { width: logButtonWidth }]}
       testID="open-patient"
     >
-      {hasRoomForIcon && <Icon icon={PATIENT_ICONS[patientType]} color={color} />}
+      {isIconVisible && <Icon icon={PATIENT_ICONS[patientType]} color={color} />}
       {isChild || weightKg !== null ? (
         <View style={styles.text}>
           <AppText variant="micro" color={color}>

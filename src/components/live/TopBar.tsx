@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { formatElapsed } from '@/domain/formatting';
 import { useTotalSec } from '@/hooks/useCaseTimers';
+import { useLiveLayout } from '@/hooks/useLiveLayout';
 import { useOverlays } from '@/hooks/useOverlays';
 import { SPACING } from '@/theme';
 
@@ -15,7 +16,7 @@ import { PatientButton } from './PatientButton';
 export function TopBar({ arrestCase }: { arrestCase: ArrestCase }): ReactNode {
   const { openSheet } = useOverlays();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { height: useLiveLayout().topBarHeight }]}>
       <TotalTime arrestCase={arrestCase} />
       <PatientButton arrestCase={arrestCase} />
       <Button

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FormField, LARGE_NUMBER_FIELD_PROPS } from '@/components/ui/FormField';
 import { OptionCard, OptionGrid } from '@/components/ui/OptionCard';
-import { Footnote } from '@/components/ui/SectionLabel';
+import { Footnote } from '@/components/ui/Footnote';
 import { Segments, createSegmentOptions } from '@/components/ui/Segments';
 import { TAPE_ZONES, describeTypicalAge, estimateWeightKg } from '@/domain/weight';
 import type { PatientForm } from '@/hooks/usePatientForm';

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Footnote, SectionLabel } from '@/components/ui/SectionLabel';
+import { Footnote } from '@/components/ui/Footnote';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { setChecklistItem } from '@/domain/case-commands';

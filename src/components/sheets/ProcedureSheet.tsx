@@ -97,7 +97,7 @@ export function ProcedureSheet({ arrestCase, group, event }: ProcedureSheetProps
         name="name"
         label="Procedure name"
         isLabelHidden
-        placeholder="Or type another procedure"
+        placeholder="Or type another"
         characterLimit={TEXT_LIMITS.name}
       />
     </EventSheet>

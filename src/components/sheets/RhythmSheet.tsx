@@ -4,6 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 
 import { ShockSheet } from '@/components/treatment/ShockSheet';
+import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { OptionCard } from '@/components/ui/OptionCard';
@@ -21,6 +22,7 @@ import { usePauseRemainingSec } from '@/hooks/useCaseTimers';
 import { useOverlays } from '@/hooks/useOverlays';
 import { usePressLock } from '@/hooks/usePressLock';
 import { useServices, useStores } from '@/providers/AppProvider';
+import { FIXED_AREA_MAX_FONT_SCALE } from '@/theme';
 
 import { RhythmOptions } from './RhythmOptions';
 
@@ -117,7 +119,8 @@ function RhythmCheckStep({ title, children }: { title: string; children: ReactNo
       cancelLabel="Not now"
       onDismiss={postponeCheck}
     >
-      {children}
+      {/* Every answer has to be in reach without scrolling. */}
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </Sheet>
   );
 }

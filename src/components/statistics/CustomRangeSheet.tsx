@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { createDateRange, formatDateRange } from '@/domain/date-range';
 import type { DateRange } from '@/domain/date-range';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { RangeCalendar } from './RangeCalendar';
 
@@ -23,6 +24,7 @@ export function CustomRangeSheet({
 }: CustomRangeSheetProps): ReactNode {
   const [range, setRange] = useState(initialRange);
   const [isExtending, setExtending] = useState(false);
+  useAnnouncement(formatDateRange(range));
 
   function selectDay(day: string): void {
     setRange(createDateRange(isExtending ? range.firstDay : day, day));
@@ -31,7 +33,7 @@ export function CustomRangeSheet({
 
   return (
     <Sheet title="Custom range" confirmAction={{ label: 'Apply', onPress: () => onConfirm(range) }}>
-      <View accessible aria-live="polite">
+      <View accessible>
         <AppText variant="heading" color="accent">
           {formatDateRange(range)}
         </AppText>

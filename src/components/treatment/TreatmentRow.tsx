@@ -56,7 +56,7 @@ export function TreatmentRow({
 
 export function TreatmentCaption({ children }: { children: string }): ReactNode {
   return (
-    <AppText variant="caption" color="neutral" shrinksToFit style={styles.caption}>
+    <AppText variant="caption" color="neutral" shrinksToFit>
       {children}
     </AppText>
   );
@@ -74,6 +74,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
-  // Two captions and the title fit in the lowest row.
-  caption: { lineHeight: 15 },
 });

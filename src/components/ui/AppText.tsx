@@ -37,6 +37,7 @@ export function AppText({
         { color: foreground[color] },
         isCentered && styles.centered,
         style,
+        shrinksToFit && styles.fitted,
       ]}
       {...textProps}
     />
@@ -45,4 +46,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // iOS does not scale a fixed line height. If layout rounding makes the frame a fraction lower
+  // than it, no font size fits, and the text drops to the 4-point minimum.
+  fitted: { lineHeight: undefined, includeFontPadding: false },
 });

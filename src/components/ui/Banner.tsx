@@ -43,7 +43,7 @@ export function Banner({
         variant={hasFixedHeight && message.length > LONG_MESSAGE_LENGTH ? 'micro' : 'label'}
         color={color}
         numberOfLines={hasFixedHeight ? 3 : undefined}
-        style={styles.message}
+        style={[styles.message, !hasFixedHeight && styles.growingMessage]}
       >
         {message}
       </AppText>
@@ -65,4 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   message: { flex: 1 },
+  growingMessage: { paddingVertical: SPACING.xs },
 });

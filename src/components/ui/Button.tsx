@@ -13,13 +13,12 @@ import type { TouchableProps } from './Touchable';
 const LABEL_COLORS = {
   primary: 'inverse',
   accent: 'inverse',
-  success: 'inverse',
   critical: 'inverse',
   secondary: 'primary',
   criticalOutline: 'critical',
 } satisfies Record<string, ForegroundColor>;
 
-export type ButtonVariant = keyof typeof LABEL_COLORS;
+type ButtonVariant = keyof typeof LABEL_COLORS;
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -70,7 +69,6 @@ const useStyles = createStyleHook(({ foreground, surface, border, fill }) => ({
   label: { flexShrink: 1 },
   primary: { backgroundColor: foreground.primary },
   accent: { backgroundColor: foreground.accent },
-  success: { backgroundColor: foreground.success },
   critical: { backgroundColor: foreground.critical },
   secondary: { backgroundColor: surface, borderWidth: 1, borderColor: border },
   criticalOutline: { backgroundColor: surface, borderWidth: 1, borderColor: foreground.critical },

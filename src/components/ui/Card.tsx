@@ -10,7 +10,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
   return <View style={[useStyles().card, style]} {...viewProps} />;
 }
 
-export function Divider(): ReactNode {
+function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
 }
 

@@ -17,7 +17,7 @@ interface DialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  cancelLabel: string;
   onConfirm: () => void;
 }
 
@@ -26,7 +26,7 @@ export function Dialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   onConfirm,
 }: DialogProps): ReactNode {
   const styles = useStyles();
@@ -46,6 +46,7 @@ export function Dialog({
         role="alertdialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={closeDialog}
         style={[styles.panel, fadeStyle]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

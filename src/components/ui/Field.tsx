@@ -22,10 +22,8 @@ export interface FieldProps extends TextInputProps {
   value: string;
   variant?: TextVariant;
   unit?: string;
-  /** Small text at the end of the box. */
-  hint?: string;
   error?: string;
-  /** Shows a counter near the limit. Longer text is kept; the form's schema rejects it. */
+  /** Shows a counter near the limit. It does not itself truncate the text. */
   characterLimit?: number;
 }
 
@@ -34,7 +32,7 @@ export function Field({
   isLabelHidden = false,
   variant = 'body',
   unit,
-  hint,
+  selectTextOnFocus,
   error,
   characterLimit,
   onFocus,
@@ -62,6 +60,8 @@ export function Field({
         <TextInput
           aria-label={label}
           autoComplete="off"
+          // Off once focused: Android also selects all at the next layout, which would overwrite a digit.
+          selectTextOnFocus={selectTextOnFocus && !isFocused}
           placeholderTextColor={foreground.neutral}
           returnKeyType={inputProps.multiline ? undefined : 'done'}
           onFocus={(event) => {
@@ -78,13 +78,8 @@ export function Field({
           {...inputProps}
         />
         {unit ? (
-          <AppText variant="button" color="neutral" style={styles.suffix}>
+          <AppText variant="button" color="neutral" style={styles.unit}>
             {unit}
-          </AppText>
-        ) : null}
-        {hint ? (
-          <AppText variant="caption" color="neutral" style={styles.suffix}>
-            {hint}
           </AppText>
         ) : null}
       </View>
@@ -126,6 +121,6 @@ const useStyles = createStyleHook((colors) => ({
     outlineWidth: 0,
   },
   multilineInput: { maxHeight: 128, paddingVertical: SPACING.md, textAlignVertical: 'top' },
-  suffix: { paddingRight: SPACING.lg },
+  unit: { paddingRight: SPACING.lg },
   counter: { alignSelf: 'flex-end' },
 }));

@@ -15,7 +15,6 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Moves below the text when a large font leaves no room beside it. */
   trailing?: ReactNode;
-  testID?: string;
 }
 
 /** The layout of one row of a card. Wrap it in a `Touchable` to make it a control. */
@@ -25,11 +24,10 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
-  testID,
 }: ListRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.row} testID={testID}>
+    <View style={styles.row}>
       {leading}
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
@@ -74,6 +72,12 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: { maxWidth: '100%' },
 });

@@ -1,11 +1,12 @@
-import { Children } from 'react';
+import { Children, use } from 'react';
 import type { ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
+import { clampValue } from '@/domain/clamp';
 import { createStyleHook } from '@/providers/ThemeProvider';
 import { LARGE_TARGET_SIZE, RADIUS, SPACING } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { Touchable } from './Touchable';
 
 interface OptionCardProps {
@@ -63,8 +64,12 @@ export function OptionGrid({
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const fittingCount = Math.max(1, Math.round(columnCount / Math.max(1, fontScale)));
+  const fontScale = clampValue(
+    useWindowDimensions().fontScale,
+    1,
+    use(MaxFontScaleContext) ?? Infinity,
+  );
+  const fittingCount = Math.max(1, Math.round(columnCount / fontScale));
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (

@@ -8,22 +8,12 @@ import { AppText } from './AppText';
 /** The heading above a card. */
 export function SectionLabel({ children }: { children: string }): ReactNode {
   return (
-    <AppText variant="overline" color="neutral" role="heading" style={[styles.text, styles.label]}>
-      {children}
-    </AppText>
-  );
-}
-
-/** The small print below a card or field. */
-export function Footnote({ children }: { children: string }): ReactNode {
-  return (
-    <AppText variant="caption" color="neutral" style={styles.text}>
+    <AppText variant="overline" color="neutral" role="heading" style={styles.label}>
       {children}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { paddingHorizontal: SPACING.xs },
-  label: { paddingTop: SPACING.sm },
+  label: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '@/providers/AppProvider';
 import { SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -24,22 +25,29 @@ export function Stepper({
   formatValue = String,
   onChange,
 }: StepperProps): ReactNode {
+  const { screenReader } = useServices();
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    screenReader.announceMessage(formatValue(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
         icon={Minus}
         label={`Decrease ${name}`}
         disabled={value <= range.min}
-        onPress={() => onChange(value - range.step)}
+        onPress={() => changeValue(value - range.step)}
       />
-      <AppText variant="heading" isCentered aria-live="polite" style={styles.value}>
+      <AppText variant="heading" isCentered style={styles.value}>
         {formatValue(value)}
       </AppText>
       <IconButton
         icon={Plus}
         label={`Increase ${name}`}
         disabled={value >= range.max}
-        onPress={() => onChange(value + range.step)}
+        onPress={() => changeValue(value + range.step)}
       />
     </View>
   );

@@ -1,8 +1,7 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { ArrestCase } from '@/domain/arrest-case';
 import type { CaseEvent } from '@/domain/case-event';
 import { getEvents, getPatient } from '@/domain/case-queries';
+import { isSamePatient } from '@/domain/patient';
 import type { Patient } from '@/domain/patient';
 
 /**
@@ -13,7 +12,8 @@ import type { Patient } from '@/domain/patient';
  */
 export function recoverPatient(arrestCase: ArrestCase, storedPatient: Patient): ArrestCase {
   const hasUnreadableEvent = getEvents(arrestCase, 'unreadable').length > 0;
-  if (!hasUnreadableEvent || shallow(getPatient(arrestCase), storedPatient)) return arrestCase;
+  if (!hasUnreadableEvent || isSamePatient(getPatient(arrestCase), storedPatient))
+    return arrestCase;
 
   const events = arrestCase.events.map((event): CaseEvent =>
     event.detail.type === 'patient' ? { ...event, detail: { type: 'unreadable' } } : event,

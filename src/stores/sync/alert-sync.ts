@@ -52,7 +52,7 @@ export function createAlertSync(stores: Stores): AlertSync {
       ...alert,
       isAcknowledged: !missedAlerts.includes(alert),
     }));
-    caseStore.getState().runCommand(activeCase.id, recordFiredAlerts(firedAlerts));
+    caseStore.getState().applyCommand(activeCase.id, recordFiredAlerts(firedAlerts));
     // The epinephrine timer runs on during ROSC, so a deadline that passed then fires at a re-arrest.
     const isRearrest =
       previousSchedule.length === 0 && activeCase.events.at(-1)?.detail.type === 'rearrest';
