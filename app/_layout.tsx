@@ -2,10 +2,10 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppShell } from '@/components/shell/AppShell';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
 import { useHasActiveCase } from '@/hooks/useActiveCase';
 import { useNotificationTap } from '@/hooks/useNotificationTap';
 import { useSettings } from '@/hooks/useSettings';
-import { useStackOptions } from '@/hooks/useStackOptions';
 
 export { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 
@@ -27,7 +27,7 @@ function RootStack(): ReactNode {
 
   // A route that is not listed here would be reachable before the disclaimer.
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={!isDisclaimerAccepted}>
         <Stack.Screen name="disclaimer" />
       </Stack.Protected>

@@ -19,7 +19,8 @@ test('events and elapsed time survive a killed browser', async ({
     const session = await page.context().browser().newBrowserCDPSession();
     const { processInfo } = await session.send('SystemInfo.getProcessInfo');
     const closing = page.context().waitForEvent('close');
-    for (const { id } of processInfo.toReversed()) process.kill(id, 'SIGKILL');
+    // The browser process leads a process group, which includes the one that writes the database.
+    process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
     await closing;
   }
 

@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { useColors } from '@/providers/ThemeProvider';
 import { FIXED_AREA_MAX_FONT_SCALE, LARGE_TARGET_SIZE } from '@/theme';
 
 const TABS = [
@@ -19,19 +18,13 @@ const TABS = [
 ];
 
 export default function TabsLayout(): ReactNode {
-  const { background, surface, border } = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
-        sceneStyle: { backgroundColor: background },
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: {
-          height: LARGE_TARGET_SIZE + insets.bottom,
-          backgroundColor: surface,
-          borderColor: border,
-        },
+        tabBarStyle: { height: LARGE_TARGET_SIZE + insets.bottom },
       }}
     >
       {TABS.map(({ name, title, icon }) => (

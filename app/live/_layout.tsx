@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { RhythmPrompt } from '@/components/live/RhythmPrompt';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
 import { getPhase } from '@/domain/case-queries';
-import { useStackOptions } from '@/hooks/useStackOptions';
 import { useStores } from '@/providers/AppProvider';
 
 /** The screens of the active case. Its phase decides which of them exist. */
@@ -24,7 +24,7 @@ export default function LiveLayout(): ReactNode {
   return (
     <>
       <RhythmPrompt />
-      <Stack screenOptions={useStackOptions()}>
+      <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Protected guard={!hasRosc}>
           <Stack.Screen name="index" options={{ animation: 'none' }} />
         </Stack.Protected>

@@ -20,6 +20,21 @@ export const START_TOURS: Record<string, Tour> = {
     await inspectState('end-idle-case');
   },
 
+  async failures(app, inspectState) {
+    await app.startAdultCase();
+    await app.page.goBack();
+    await app.page.evaluate(() => {
+      const { storage } = globalThis.devTools.services;
+      storage.listClosedCases = () => new Promise(() => undefined);
+      storage.listCaseSummaries = async () => [null, null];
+    });
+    await app.openTab('History');
+    await inspectState('loading');
+    await app.openTab('Statistics');
+    await app.getControl('Back to the case').waitFor();
+    await inspectState('crashed-screen');
+  },
+
   async 'pediatric-setup'(app, inspectState) {
     await app.launchToHome();
     await app.pressButton('Pediatric arrest');
