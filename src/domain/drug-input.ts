@@ -63,11 +63,15 @@ export const drugInputSchema = z
   );
 
 /** Returns the form for a new dose of `drug`, prefilled with its suggestion. */
-export function createDrugInput(arrestCase: ArrestCase, drug: DrugInput['drug']): DrugInput {
+export function createDrugInput(
+  arrestCase: ArrestCase,
+  drug: DrugInput['drug'],
+  route: Route = getDefaultRoute(arrestCase),
+): DrugInput {
   const { patientType, weightKg } = getPatient(arrestCase);
   const input = {
     drug,
-    route: getDefaultRoute(arrestCase),
+    route,
     doseText: '',
     adultWeightText: patientType === 'adult' ? formatInputValue(weightKg) : '',
     name: '',
@@ -78,7 +82,7 @@ export function createDrugInput(arrestCase: ArrestCase, drug: DrugInput['drug'])
 
 /** Returns the form for editing a logged dose. */
 export function createLoggedDrugInput(arrestCase: ArrestCase, detail: DrugDetail): DrugInput {
-  const input = { ...createDrugInput(arrestCase, detail.drug), route: detail.route };
+  const input = createDrugInput(arrestCase, detail.drug, detail.route);
   return detail.drug === 'other'
     ? { ...input, name: detail.name, amountText: detail.amountText }
     : { ...input, doseText: formatInputValue(detail.doseMg) };

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import type { ArrestCase } from '@/domain/arrest-case';
 import type { CaseEvent, EventDetail } from '@/domain/case-event';
@@ -14,6 +14,7 @@ import type { TimeInput } from './useTimeInput';
 
 export interface EventForm {
   arrestCase: ArrestCase;
+  setArrestCase: (updatedCase: ArrestCase) => void;
   /** The case as it was before this event, on which suggestions are based. */
   priorCase: ArrestCase;
   /** The event being edited; `undefined` for a new one. */
@@ -34,10 +35,12 @@ function getLateEntryTimeMs(arrestCase: ArrestCase): number | null {
 
 /** What the forms that log an event and the forms that edit one have in common. */
 export function useEventForm(
-  arrestCase: ArrestCase,
+  initialCase: ArrestCase,
   event?: CaseEvent,
   { isTimedAtOpening = false } = {},
 ): EventForm {
+  // A snapshot, so that the sheet does not change to the next dose while it closes.
+  const [arrestCase, setArrestCase] = useState(initialCase);
   const { clock } = useServices();
   const { tryCommand } = useCaseActions(arrestCase.id);
   const { closeSheet } = useOverlays();
@@ -68,5 +71,5 @@ export function useEventForm(
   }
 
   const priorCase = event ? getSuggestionBasis(arrestCase, event.id) : arrestCase;
-  return { arrestCase, priorCase, event, timeInput, submitEvent };
+  return { arrestCase, setArrestCase, priorCase, event, timeInput, submitEvent };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { TimeField } from '@/components/sheets/TimeField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -30,16 +30,16 @@ function describeStartShift(shiftMs: number): string {
   return `${formatCountdown(Math.abs(shiftMs) / 1000)} ${shiftMs < 0 ? 'earlier' : 'later'}`;
 }
 
-export interface PatientSheetProps {
+interface PatientSheetProps {
   arrestCase: ArrestCase;
-  /** Returns to the form that asked for the weight. */
-  renderNextSheet?: (updatedCase: ArrestCase) => ReactElement;
+  /** Set by a form that shows this sheet as a step. It is called in place of closing the sheet. */
+  onConfirmed?: (updatedCase: ArrestCase) => void;
 }
 
 /** Corrects the patient type, the weight and the start of the arrest during a case. */
-export function PatientSheet({ arrestCase, renderNextSheet }: PatientSheetProps): ReactNode {
+export function PatientSheet({ arrestCase, onConfirmed }: PatientSheetProps): ReactNode {
   const { tryCommand } = useCaseActions(arrestCase.id);
-  const { closeSheet, openSheet } = useOverlays();
+  const { closeSheet } = useOverlays();
   const currentPatient = getPatient(arrestCase);
   const patientForm = usePatientForm(currentPatient);
   const { formState, handleSubmit } = patientForm.form;
@@ -51,7 +51,7 @@ export function PatientSheet({ arrestCase, renderNextSheet }: PatientSheetProps)
       ? tryCommand(combineCommands(moveStart(start.value), changePatient(patient)))
       : start;
     if (!result.isOk) startInput.setError(result.message);
-    else if (renderNextSheet) openSheet(renderNextSheet(result.value.arrestCase));
+    else if (onConfirmed) onConfirmed(result.value.arrestCase);
     else closeSheet();
   }
 

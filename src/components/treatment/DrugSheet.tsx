@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { PatientSheet } from '@/components/patient/PatientSheet';
 import { WeightBanner } from '@/components/patient/WeightBanner';
 import { EventSheet } from '@/components/sheets/EventSheet';
 import { FormField, LARGE_NUMBER_FIELD_PROPS, NUMBER_FIELD_PROPS } from '@/components/ui/FormField';
@@ -45,10 +47,11 @@ interface DrugSheetProps {
 export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetProps): ReactNode {
   const eventForm = useEventForm(arrestCase, event);
   const { priorCase, submitEvent } = eventForm;
+  const [isEnteringWeight, setEnteringWeight] = useState(false);
   const initialInput = event
     ? createLoggedDrugInput(priorCase, event.detail)
     : createDrugInput(priorCase, initialDrug);
-  const { control, formState, handleSubmit, setValue, getValues } = useForm({
+  const { control, formState, handleSubmit, setValue, getValues, reset } = useForm({
     resolver: zodResolver(drugInputSchema),
     mode: 'onTouched',
     defaultValues: initialInput,
@@ -84,6 +87,13 @@ export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetPro
     else submitEvent({ type: 'patient', patient }, detail);
   }
 
+  function applyWeight(updatedCase: ArrestCase): void {
+    eventForm.setArrestCase(updatedCase);
+    reset(createDrugInput(updatedCase, drug, route));
+    setEnteringWeight(false);
+  }
+
+  if (isEnteringWeight) return <PatientSheet arrestCase={priorCase} onConfirmed={applyWeight} />;
   return (
     <EventSheet
       eventForm={eventForm}
@@ -130,10 +140,7 @@ export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetPro
           />
           {!event && <PriorDoses arrestCase={arrestCase} drug={drug} />}
           {!event && doseText === '' && (
-            <WeightBanner
-              arrestCase={arrestCase}
-              renderNextSheet={(updatedCase) => <DrugSheet arrestCase={updatedCase} drug={drug} />}
-            />
+            <WeightBanner arrestCase={priorCase} onPress={() => setEnteringWeight(true)} />
           )}
         </>
       )}

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { PatientSheet } from '@/components/patient/PatientSheet';
 import { WeightBanner } from '@/components/patient/WeightBanner';
 import { EventSheet } from '@/components/sheets/EventSheet';
 import { FieldMessage } from '@/components/ui/FieldMessage';
@@ -41,6 +42,7 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
   const eventForm = useEventForm(arrestCase, event);
   const { priorCase, submitEvent, timeInput } = eventForm;
   useRhythmTimeAtCycleEnd(timeInput, rhythmAtMs);
+  const [isEnteringWeight, setEnteringWeight] = useState(false);
   const { adultShockJoules } = useSettings().settings;
   const suggestion = suggestNextShock(priorCase, adultShockJoules);
   const presets = getEnergyPresets(getPatient(priorCase), adultShockJoules);
@@ -58,6 +60,17 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
   const joules = energyInputSchema.safeParse(energyText).data;
   const caution = joules ? getEnergyCaution(joules, suggestion, adultShockJoules) : null;
 
+  function setEnergy(nextJoules: number | null): void {
+    setValue('joules', formatInputValue(nextJoules), { shouldValidate: true });
+  }
+
+  function applyWeight(updatedCase: ArrestCase): void {
+    eventForm.setArrestCase(updatedCase);
+    setEnergy(suggestNextShock(updatedCase, adultShockJoules).joules);
+    setEnteringWeight(false);
+  }
+
+  if (isEnteringWeight) return <PatientSheet arrestCase={priorCase} onConfirmed={applyWeight} />;
   return (
     <EventSheet
       eventForm={eventForm}
@@ -90,9 +103,7 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
             caption: preset.caption,
           }))}
           value={joules ?? null}
-          onChange={(presetJoules) =>
-            setValue('joules', formatInputValue(presetJoules), { shouldValidate: true })
-          }
+          onChange={setEnergy}
         />
       )}
       <SuggestionPanel
@@ -108,12 +119,7 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
         ]}
       />
       {!event && energyText === '' && (
-        <WeightBanner
-          arrestCase={arrestCase}
-          renderNextSheet={(updatedCase) => (
-            <ShockSheet arrestCase={updatedCase} rhythmAtMs={rhythmAtMs} />
-          )}
-        />
+        <WeightBanner arrestCase={priorCase} onPress={() => setEnteringWeight(true)} />
       )}
     </EventSheet>
   );

@@ -18,6 +18,7 @@ import { Dialog } from './Dialog';
 import { FormScrollView } from './FormScrollView';
 import { useOverlayProgress } from './OverlayHost';
 import { OverlayTitle } from './OverlayTitle';
+import { PressGuard } from './PressGuard';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -87,57 +88,61 @@ export function Sheet({
 
   useBackHandler(requestDismissal);
 
+  // The guard also covers a new step that a form renders within the same overlay.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + SPACING.xs }]}
-    >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : requestDismissal())}
-        style={StyleSheet.absoluteFill}
-      />
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={requestDismissal}
-        style={[styles.panel, { paddingBottom: insets.bottom + SPACING.sm }, slideStyle]}
+    <PressGuard style={styles.guard}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.xs }]}
       >
-        <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
-          <GestureDetector gesture={dragGesture}>
-            <View style={styles.header}>
-              <View style={styles.handle} />
-              <TimerStrip />
-              <View style={styles.titleRow}>
-                <OverlayTitle title={title} variant="screenTitle" />
-                {accessory}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : requestDismissal())}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={requestDismissal}
+          style={[styles.panel, { paddingBottom: insets.bottom + SPACING.sm }, slideStyle]}
+        >
+          <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+            <GestureDetector gesture={dragGesture}>
+              <View style={styles.header}>
+                <View style={styles.handle} />
+                <TimerStrip />
+                <View style={styles.titleRow}>
+                  <OverlayTitle title={title} variant="screenTitle" />
+                  {accessory}
+                </View>
               </View>
+            </GestureDetector>
+          </MaxFontScaleContext>
+          <FormScrollView>{children}</FormScrollView>
+          <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+            <View style={styles.footer}>
+              <Button
+                variant="secondary"
+                label={cancelLabel}
+                onPress={requestDismissal}
+                style={!confirmAction && styles.mainButton}
+              />
+              {confirmAction && (
+                <Button {...confirmAction} style={styles.mainButton} testID="sheet-confirm" />
+              )}
             </View>
-          </GestureDetector>
-        </MaxFontScaleContext>
-        <FormScrollView>{children}</FormScrollView>
-        <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
-          <View style={styles.footer}>
-            <Button
-              variant="secondary"
-              label={cancelLabel}
-              onPress={requestDismissal}
-              style={!confirmAction && styles.mainButton}
-            />
-            {confirmAction && (
-              <Button {...confirmAction} style={styles.mainButton} testID="sheet-confirm" />
-            )}
-          </View>
-        </MaxFontScaleContext>
-      </Animated.View>
-    </KeyboardAvoidingView>
+          </MaxFontScaleContext>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </PressGuard>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  guard: { flex: 1 },
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
