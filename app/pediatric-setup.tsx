@@ -24,7 +24,7 @@ export default function PediatricSetupRoute(): ReactNode {
 
   return (
     <Screen
-      header={<StackHeader title="Pediatric arrest" />}
+      header={<StackHeader title="Pediatric arrest" backPath="/" />}
       footer={
         <>
           <Button

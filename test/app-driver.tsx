@@ -130,7 +130,7 @@ export async function enterText(label, text) {
 }
 
 function getTextContent(node) {
-  if (typeof node === 'string') return node;
+  if (typeof node === 'string') return node.replaceAll('\u00a0', ' ');
   const parts = node.children.map(getTextContent).filter(Boolean);
   return parts.join(node.type === 'Text' ? '' : ' ');
 }

@@ -14,7 +14,7 @@ export default function TimelineRoute(): ReactNode {
   const activeCase = useActiveCase();
   return (
     <Screen
-      header={<StackHeader title="Timeline" />}
+      header={<StackHeader title="Timeline" backPath="/live/post-rosc" />}
       footer={activeCase && <LateEntryButtons arrestCase={activeCase} />}
     >
       <View style={styles.content}>{activeCase && <LiveTimeline arrestCase={activeCase} />}</View>

@@ -23,6 +23,7 @@ export const LIVE_TOURS: Record<string, Tour> = {
     await app.advanceUntil(app.getText('Get ready'));
     await inspectState('amber');
     await app.suspendApp(90);
+    await inspectState('late-rhythm-sheet');
     await app.pressButton('Not now');
     await inspectState('overdue');
   },
@@ -124,6 +125,8 @@ export const LIVE_TOURS: Record<string, Tour> = {
     await app.enterText('Weight in kilograms', '7');
     await inspectState('weight-sheet');
     await app.pressTestId('sheet-confirm');
+    await inspectState('dose');
+    await app.pressButton('Cancel');
     await inspectState('weight-known');
     await app.pressTestId('open-shock');
     await inspectState('shock-sheet');
@@ -154,9 +157,11 @@ export const LIVE_TOURS: Record<string, Tour> = {
     await app.pressButton('Intubation');
     await app.pressButton('Hs & Ts');
     await app.pressButton(/^Hypoxia/);
+    await app.waitForTransitions();
     await app.selectOption('Treated');
     await app.enterText('Note on hypoxia', 'Tube confirmed by capnography');
     await app.pressButton(/^Hypo-/);
+    await app.waitForTransitions();
     await app.selectOption('Suspected');
     await app.enterText('Note on hypo-/hyperkalemia', 'Missed dialysis, gas sent');
     await inspectState('causes');
@@ -165,11 +170,13 @@ export const LIVE_TOURS: Record<string, Tour> = {
     await app.pressButton('Organized rhythm');
     await inspectState('pulse');
     await app.pressButton('Yes');
-    await app.getControl(/Airway and oxygen/, 'checkbox').click();
     await inspectState('post-rosc');
+    await app.getControl(/Airway and oxygen/, 'checkbox').click();
     await app.getControl(/Cause review/, 'checkbox').click();
     await inspectState('checklist');
     await app.pressButton('Timeline');
     await inspectState('timeline');
+    await app.pressButton('Add shock');
+    await inspectState('late-entry');
   },
 };

@@ -40,9 +40,10 @@ export function getPatient(arrestCase: ArrestCase): Patient {
 
 /** Returns the first rhythm of the arrest. The organized rhythm logged with a ROSC is not one. */
 export function getFirstRhythm(arrestCase: ArrestCase): Rhythm | null {
-  const roscGroupIds = getEvents(arrestCase, 'rosc').map(({ groupId }) => groupId);
+  // Correcting the outcome turns the ROSC event into a termination.
+  const endGroupIds = getEvents(arrestCase, 'rosc', 'terminate').map(({ groupId }) => groupId);
   const event = getEvents(arrestCase, 'rhythm').find(
-    ({ groupId }) => !roscGroupIds.includes(groupId),
+    ({ groupId }) => !endGroupIds.includes(groupId),
   );
   return event?.detail.rhythm ?? null;
 }

@@ -13,10 +13,25 @@ export function getActiveCasePath(activeCase: ArrestCase): '/live' | '/live/post
   return getPhase(activeCase) === 'post_rosc' ? '/live/post-rosc' : '/live';
 }
 
-/** Opens the active case from a tab, with Home below it. */
+/** Opens the active case from outside its screens, with Home below it. */
 export function openActiveCase(activeCase: ArrestCase): void {
+  if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
   router.navigate(getActiveCasePath(activeCase));
+}
+
+/**
+ * Returns a function that opens the active case. It first removes any sheet, dialog or toast about
+ * a saved case, which on the live screen would seem to be about the current patient.
+ */
+export function useResumeCase(): (activeCase: ArrestCase) => void {
+  const { dialogStore, sheetStore, toastStore } = useStores();
+  return (activeCase) => {
+    sheetStore.getState().removeOverlay();
+    dialogStore.getState().removeOverlay();
+    toastStore.getState().dismissToast();
+    openActiveCase(activeCase);
+  };
 }
 
 /** Returns a function that starts a case and opens the live screen. */

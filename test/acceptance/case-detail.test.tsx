@@ -271,7 +271,7 @@ describe('correcting', () => {
 
   test('a deleted case stays on screen until the back transition ends', async () => {
     await openSavedCase();
-    jest.spyOn(router, 'back').mockImplementationOnce(() => undefined);
+    jest.spyOn(router, 'dismissTo').mockImplementationOnce(() => undefined);
     await pressButton('Delete case');
 
     await confirmDialog();

@@ -8,6 +8,7 @@ import {
   resumeCase,
   runInApp,
   selectOption,
+  suspendApp,
 } from '../app-driver';
 import { createChild, createNote } from '../case-builder';
 
@@ -112,4 +113,13 @@ test('reminds of glucose for a child', async () => {
   await openHypoxia([], { patient: createChild(7) });
 
   expect(screen.getByText('Also check glucose')).toBeOnTheScreen();
+});
+
+test('missed alerts are listed here', async () => {
+  const services = await openHypoxia();
+  await suspendApp(services, 200);
+
+  await pressButton('Not now');
+
+  expect(screen.getByText('Missed: rhythm check at 14:02:00')).toBeOnTheScreen();
 });

@@ -252,3 +252,13 @@ test('an edited dose is compared with the weight as it was corrected later', asy
 
   expect(screen.getByText('10 × the suggested dose')).toBeOnTheScreen();
 });
+
+test('a changed time is not discarded without a question', async () => {
+  await resumeCase(SHOCK_AND_DOSE);
+  await openEvent('Epinephrine');
+  await pressButton('−10 s');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});

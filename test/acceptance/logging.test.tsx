@@ -148,6 +148,23 @@ test('a note over the limit is named and kept', async () => {
   expect(screen.getByText('2001 of 2000')).toBeOnTheScreen();
 });
 
+test('a sheet shows the timers', async () => {
+  await startAdultCase();
+  await pressTestId('open-shock');
+
+  await advanceTo(10);
+
+  expect(screen.getByText('Cycle 1:50')).toBeOnTheScreen();
+});
+
+test('a sheet takes the focus of a screen reader', async () => {
+  const { screenReader } = await startAdultCase();
+
+  await pressTestId('open-shock');
+
+  expect(screenReader.focusElement).toHaveBeenCalledTimes(1);
+});
+
 test('Android back closes an open sheet and stays on the live screen', async () => {
   const { backButton } = await startAdultCase();
   await pressTestId('open-shock');

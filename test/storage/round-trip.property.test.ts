@@ -19,9 +19,9 @@ function filterEvents({ events }, ...types) {
 
 function getExpectedCaseRow(arrestCase) {
   const doses = arrestCase.events.filter(({ detail }) => detail.drug === 'epinephrine');
-  const roscGroupIds = filterEvents(arrestCase, 'rosc').map(({ groupId }) => groupId);
+  const endGroupIds = filterEvents(arrestCase, 'rosc', 'terminate').map(({ groupId }) => groupId);
   const arrestRhythms = filterEvents(arrestCase, 'rhythm').filter(
-    ({ groupId }) => !roscGroupIds.includes(groupId),
+    ({ groupId }) => !endGroupIds.includes(groupId),
   );
   const shocks = filterEvents(arrestCase, 'shock');
   const roscEvents = filterEvents(arrestCase, 'rosc');

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { ArrestCase } from '@/domain/arrest-case';
@@ -6,11 +6,6 @@ import { openActiveCase } from '@/hooks/useCaseNavigation';
 
 /** Opens the active case with Home below it. A plain `Redirect` would leave History there. */
 export function ActiveCaseRedirect({ activeCase }: { activeCase: ArrestCase }): null {
-  useFocusEffect(
-    useCallback(() => {
-      router.dismissAll();
-      openActiveCase(activeCase);
-    }, [activeCase]),
-  );
+  useFocusEffect(useCallback(() => openActiveCase(activeCase), [activeCase]));
   return null;
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { DeleteCaseDialog } from '@/components/sheets/DeleteCaseDialog';
+import { ResumeBanner } from '@/components/shell/ResumeBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { IconButton } from '@/components/ui/IconButton';
@@ -29,7 +30,7 @@ export function CaseDetailScreen({ caseId }: { caseId: string }): ReactNode {
 
   function leaveDeletedCase(): void {
     setDeletedCase(arrestCase);
-    router.back();
+    router.dismissTo('/history');
   }
 
   function requestDeletion(): void {
@@ -43,7 +44,14 @@ export function CaseDetailScreen({ caseId }: { caseId: string }): ReactNode {
     return (
       <Screen
         header={
-          <StackHeader title={formatCaseTitle(listItem.startedAtMs)} accessory={deleteButton} />
+          <>
+            <StackHeader
+              title={formatCaseTitle(listItem.startedAtMs)}
+              backPath="/history"
+              accessory={deleteButton}
+            />
+            <ResumeBanner />
+          </>
         }
       >
         <CaseReview arrestCase={arrestCase} listItem={listItem} />
@@ -52,7 +60,7 @@ export function CaseDetailScreen({ caseId }: { caseId: string }): ReactNode {
   }
 
   return (
-    <Screen header={<StackHeader title="Case" />}>
+    <Screen header={<StackHeader title="Case" backPath="/history" />}>
       <FormScrollView>
         {status === 'pending' && <LoadingState />}
         {status === 'error' && (

@@ -15,6 +15,7 @@ import { getMissedAlerts } from '@/domain/alerts';
 import type { ArrestCase } from '@/domain/arrest-case';
 import { getCauseAssessments, getPatient } from '@/domain/case-queries';
 import type { CauseCode } from '@/domain/causes';
+import { getActiveCasePath } from '@/hooks/useCaseNavigation';
 
 import { CauseCards } from './CauseCards';
 import { CauseRow } from './CauseRow';
@@ -39,6 +40,7 @@ export function CausesScreen({ arrestCase }: { arrestCase: ArrestCase }): ReactN
         <>
           <StackHeader
             title="Hs & Ts"
+            backPath={getActiveCasePath(arrestCase)}
             accessory={
               <Pill color="accent" label={`${assessedCount} of ${assessments.length} assessed`} />
             }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,7 +15,8 @@ import { getPatient, getPhase } from '@/domain/case-queries';
 import { formatCount, formatElapsed } from '@/domain/formatting';
 import { PATIENT_TYPE_LABELS } from '@/domain/patient';
 import { getTotalSec, isCaseIdle } from '@/domain/timers';
-import { openActiveCase, useCloseCase } from '@/hooks/useCaseNavigation';
+import { useActiveCase } from '@/hooks/useActiveCase';
+import { useCloseCase, useResumeCase } from '@/hooks/useCaseNavigation';
 import { useCycleState, useEpinephrineState } from '@/hooks/useCaseTimers';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useOverlays } from '@/hooks/useOverlays';
@@ -32,10 +34,17 @@ function useCaseStatusText(activeCase: ArrestCase): string | null {
   return epinephrine && epinephrine.urgency !== 'normal' ? 'epinephrine due' : null;
 }
 
-/** The way back to the active case, and the way to close one that was left open. */
-export function ResumeBanner({ activeCase }: { activeCase: ArrestCase }): ReactNode {
+/** The way back to the active case, and the way to close one that was left open. Empty without one. */
+export function ResumeBanner(): ReactNode {
+  const activeCase = useActiveCase();
+  // Tabs stay mounted below the live screen, where their timers need not tick.
+  return useIsFocused() && activeCase && <ActiveCaseBanner activeCase={activeCase} />;
+}
+
+function ActiveCaseBanner({ activeCase }: { activeCase: ArrestCase }): ReactNode {
   const styles = useStyles();
   const { openSheet } = useOverlays();
+  const resumeCase = useResumeCase();
   const closeCase = useCloseCase(activeCase.id);
   const nowMs = useNowMs(activeCase.startedAtMs);
   const details = [
@@ -48,7 +57,7 @@ export function ResumeBanner({ activeCase }: { activeCase: ArrestCase }): ReactN
 
   return (
     <View style={styles.banner}>
-      <Touchable onPress={() => openActiveCase(activeCase)} style={styles.resumeTarget}>
+      <Touchable onPress={() => resumeCase(activeCase)} style={styles.resumeTarget}>
         <View style={[styles.dot, hasRosc && styles.roscDot]} />
         <View style={styles.text}>
           <AppText variant="heading" color="inverse">

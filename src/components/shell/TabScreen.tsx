@@ -1,8 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
-import { useActiveCase } from '@/hooks/useActiveCase';
 
 import { ResumeBanner } from './ResumeBanner';
 
@@ -20,17 +18,11 @@ export function TabScreen({
       header={
         <>
           {header}
-          <ActiveCaseBanner />
+          <ResumeBanner />
         </>
       }
     >
       {children}
     </Screen>
   );
-}
-
-function ActiveCaseBanner(): ReactNode {
-  const activeCase = useActiveCase();
-  // Tabs stay mounted below the live screen, where their timers need not tick.
-  return useIsFocused() && activeCase && <ResumeBanner activeCase={activeCase} />;
 }

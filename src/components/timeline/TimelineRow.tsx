@@ -89,12 +89,12 @@ export const TimelineRow = memo(function TimelineRow({
           {description}
           {isUnsaved && (
             <AppText variant="captionStrong" color="critical">
-              {' · unsaved'}
+              {' ·\u00a0unsaved'}
             </AppText>
           )}
           {event.editedAtMs !== null && (
             <AppText variant="caption" color="neutral">
-              {' · edited'}
+              {' ·\u00a0edited'}
             </AppText>
           )}
         </AppText>

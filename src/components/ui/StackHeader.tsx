@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,14 +11,16 @@ import { IconButton } from './IconButton';
 
 interface StackHeaderProps {
   title: string;
+  /** Named, because a deep link leaves no previous screen to return to. */
+  backPath: Href;
   accessory?: ReactNode;
 }
 
 /** The header of a pushed screen. */
-export function StackHeader({ title, accessory }: StackHeaderProps): ReactNode {
+export function StackHeader({ title, backPath, accessory }: StackHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <IconButton icon={ChevronLeft} label="Back" onPress={() => router.back()} />
+      <IconButton icon={ChevronLeft} label="Back" onPress={() => router.dismissTo(backPath)} />
       <AppText variant="title" role="heading" style={styles.title}>
         {title}
       </AppText>

@@ -33,12 +33,16 @@ describe('notifications', () => {
     expect(app.getNotificationTimesSec().epinephrine_reminder).toBe(180);
   });
 
-  test('follow the sound setting', async () => {
+  test.each(['soundOn', 'vibrationOn'])('follow the %s setting', async (settingName) => {
     const app = await startCase();
 
-    app.updateSettings({ soundOn: false });
+    app.updateSettings({ [settingName]: false });
 
-    expect(app.notifications.preferences).toEqual({ soundOn: false, vibrationOn: true });
+    expect(app.notifications.preferences).toEqual({
+      soundOn: true,
+      vibrationOn: true,
+      [settingName]: false,
+    });
   });
 
   test('are scheduled again at launch', async () => {
