@@ -115,7 +115,9 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
         }
         details={[
           suggestion.joules === null ? 'Weight unknown' : suggestion.formulaText,
-          previousJoules !== null && `previous shock ${formatAmount(previousJoules, 'J')}`,
+          previousJoules !== null &&
+            previousJoules !== suggestion.joules &&
+            `previous shock ${formatAmount(previousJoules, 'J')}`,
         ]}
       />
       {!event && energyText === '' && (
