@@ -37,6 +37,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a worker transforms React Native, which is slow on a cold cache.
   testTimeout: 180_000,
+  // By default a 2-core machine runs every file in one process, whose heap grows with each of them.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,
