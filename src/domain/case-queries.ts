@@ -30,8 +30,12 @@ export function getDoses(arrestCase: ArrestCase, ...drugs: readonly Drug[]): Dos
   );
 }
 
+export function getLastDoseAtMs(arrestCase: ArrestCase, drug: Drug): number | null {
+  return getDoses(arrestCase, drug).at(-1)?.atMs ?? null;
+}
+
 export function getLastEpinephrineAtMs(arrestCase: ArrestCase): number | null {
-  return getDoses(arrestCase, 'epinephrine').at(-1)?.atMs ?? null;
+  return getLastDoseAtMs(arrestCase, 'epinephrine');
 }
 
 export function getPatient(arrestCase: ArrestCase): Patient {

@@ -7,6 +7,21 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import type { Outcome } from '@/domain/arrest-case';
 import { OUTCOME_LABELS } from '@/domain/labels';
 
+const OUTCOME_OPTIONS = [
+  {
+    outcome: 'rosc',
+    subtitle: 'Return of spontaneous circulation',
+    icon: HeartPulse,
+    color: 'success',
+  },
+  {
+    outcome: 'terminated',
+    subtitle: 'Resuscitation was stopped',
+    icon: CircleStop,
+    color: 'neutral',
+  },
+] as const;
+
 interface OutcomeOptionsProps {
   /** Set when the outcome of a closed case is corrected. */
   selectedOutcome?: Outcome;
@@ -14,24 +29,15 @@ interface OutcomeOptionsProps {
 }
 
 export function OutcomeOptions({ selectedOutcome, onSelect }: OutcomeOptionsProps): ReactNode {
-  return (
-    <>
-      <OptionCard
-        isLarge
-        title={OUTCOME_LABELS.rosc}
-        subtitle="Return of spontaneous circulation"
-        leading={<IconBadge icon={HeartPulse} color="success" />}
-        isSelected={selectedOutcome && selectedOutcome === 'rosc'}
-        onPress={() => onSelect('rosc')}
-      />
-      <OptionCard
-        isLarge
-        title={OUTCOME_LABELS.terminated}
-        subtitle="Resuscitation was stopped"
-        leading={<IconBadge icon={CircleStop} color="neutral" />}
-        isSelected={selectedOutcome && selectedOutcome === 'terminated'}
-        onPress={() => onSelect('terminated')}
-      />
-    </>
-  );
+  return OUTCOME_OPTIONS.map(({ outcome, subtitle, icon, color }) => (
+    <OptionCard
+      key={outcome}
+      isLarge
+      title={OUTCOME_LABELS[outcome]}
+      subtitle={subtitle}
+      leading={<IconBadge icon={icon} color={color} />}
+      isSelected={selectedOutcome && selectedOutcome === outcome}
+      onPress={() => onSelect(outcome)}
+    />
+  ));
 }

@@ -32,9 +32,10 @@ export function RhythmSheet({ arrestCase }: { arrestCase: ArrestCase }): ReactNo
   const { logNow } = useCaseActions(arrestCase.id);
   const { openSheet, closeSheet } = useOverlays();
   const { runLocked } = usePressLock();
+  const cycleStartedAtMs = getCycleStartedAtMs(arrestCase);
   // This sheet opens on return to the app, where it covers the banner that lists them.
   const missedAlerts = getMissedAlerts(arrestCase).filter(
-    ({ deadlineAtMs }) => deadlineAtMs > getCycleStartedAtMs(arrestCase),
+    ({ deadlineAtMs }) => deadlineAtMs > cycleStartedAtMs,
   );
 
   function selectRhythm(rhythm: Rhythm): void {

@@ -23,7 +23,7 @@ interface TimeFieldProps {
   prompt: string;
   timeInput: TimeInput;
   stepsSec: readonly number[];
-  /** Relates a valid time to the case, as in "04:10 elapsed". */
+  /** Relates a valid time to the case, as in "04:10 into the arrest". */
   describeTime: (timestampMs: number) => string;
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ArrestCase } from '@/domain/arrest-case';
 import type { Drug } from '@/domain/case-event';
-import { getDoses } from '@/domain/case-queries';
+import { getLastDoseAtMs } from '@/domain/case-queries';
 import { formatAmount, formatNumber } from '@/domain/formatting';
 import { getDefaultRoute, isRecentDose, suggestNextDose } from '@/domain/treatment-queries';
 import { useServices } from '@/providers/AppProvider';
@@ -35,7 +35,7 @@ export function DrugLogButton({
     const choices = `${formatNumber(doseMg)} or ${formatAmount(exactDoseMg, 'mg')}`;
     return <LogButton {...sharedProps} detail={null} label="Choose dose" captions={[choices]} />;
   }
-  const lastDoseAtMs = getDoses(arrestCase, drug).at(-1)?.atMs ?? null;
+  const lastDoseAtMs = getLastDoseAtMs(arrestCase, drug);
   return (
     <LogButton
       {...sharedProps}
