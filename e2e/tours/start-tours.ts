@@ -20,6 +20,20 @@ export const START_TOURS: Record<string, Tour> = {
     await inspectState('end-idle-case');
   },
 
+  async 'off-live-screen'(app, inspectState) {
+    await app.launchToHome();
+    await app.addClosedCases({ seed: 1, count: 1, dayCount: 5 });
+    await app.pressButton('Adult arrest');
+    await app.pressButton('Hs & Ts');
+    await app.suspendApp(200);
+    await app.pressButton('Not now');
+    await inspectState('causes-missed-alert');
+    await app.page.goto('/history');
+    await app.pressTestId('history-case');
+    await app.getByTestId('edit-case').waitFor();
+    await inspectState('case-detail');
+  },
+
   async failures(app, inspectState) {
     await app.startAdultCase();
     await app.page.goBack();
