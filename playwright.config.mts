@@ -4,6 +4,11 @@ import which from 'which';
 const PREVIEW_PORT = 4173;
 /** Set PREVIEW_URL to use a running `npm run dev` in place of the static build. */
 const externalUrl = process.env.PREVIEW_URL;
+/**
+ * Chromium 156's renderer can deadlock when its thread pool is saturated while it rasterizes an
+ * off-screen layer, such as an opening sheet. These switches reduce the load on that pool.
+ */
+const THREAD_POOL_ARGS = ['--js-flags=--single-threaded', '--num-raster-threads=1'];
 
 export default defineConfig({
   forbidOnly: true,
@@ -17,7 +22,7 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--autoplay-policy=no-user-gesture-required'],
+      args: ['--autoplay-policy=no-user-gesture-required', ...THREAD_POOL_ARGS],
     },
   },
   webServer: externalUrl
