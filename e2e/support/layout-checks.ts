@@ -8,18 +8,21 @@ export function measureControls(page: Page) {
     union.or(locator),
   );
   return controls.evaluateAll((elements) =>
-    elements.map((element) => {
-      const { x, y, width, height } = element.getBoundingClientRect();
-      return {
-        name: element.dataset.testid ?? element.ariaLabel ?? element.textContent,
-        box: {
-          x: Math.round(x),
-          y: Math.round(y),
-          width: Math.round(width),
-          height: Math.round(height),
-        },
-      };
-    }),
+    // A virtualized list can unmount rows between the query and this callback.
+    elements
+      .filter((element) => element.isConnected)
+      .map((element) => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        return {
+          name: element.dataset.testid ?? element.ariaLabel ?? element.textContent,
+          box: {
+            x: Math.round(x),
+            y: Math.round(y),
+            width: Math.round(width),
+            height: Math.round(height),
+          },
+        };
+      }),
   );
 }
 
