@@ -1,5 +1,5 @@
 import { getMissedAlerts } from '@/domain/alerts';
-import { editEvent } from '@/domain/event-commands';
+import { editEvent, undoEventGroup } from '@/domain/event-commands';
 
 import {
   CYCLE_RESTART,
@@ -7,6 +7,7 @@ import {
   REARREST,
   ROSC,
   START_MS,
+  TERMINATE,
   createNote,
 } from '../../../test/case-builder';
 import { advanceTo, jumpTo, restartAt, startCase } from '../../../test/store-driver';
@@ -140,4 +141,40 @@ test('epinephrine deadlines that passed during ROSC give one tone at the re-arre
   app.logEvent(REARREST);
 
   expect(app.audio.playedTones).toEqual(['epinephrine_limit']);
+});
+
+test('epinephrine deadlines that passed during a mistaken ROSC give one tone at its undo', async () => {
+  const app = await startCase();
+  app.logEvent(EPINEPHRINE);
+  await advanceTo(230);
+  app.logEvent(CYCLE_RESTART);
+  app.logEvent(ROSC);
+  await advanceTo(310);
+
+  app.undoLastEvent();
+
+  expect(app.audio.playedTones).toEqual(['cycle_end', 'epinephrine_limit']);
+});
+
+test('a cycle end that passed during a mistaken termination fires at its undo', async () => {
+  const app = await startCase();
+  await advanceTo(116);
+  const { arrestCase } = app.logEvent(TERMINATE).value;
+  await advanceTo(123);
+
+  app.caseStore
+    .getState()
+    .applyCommand(arrestCase.id, undoEventGroup(arrestCase.events[0].groupId));
+
+  expect(app.audio.playedTones).toEqual(['cycle_end']);
+});
+
+test('the undo of a ROSC does not repeat an alert that fired before it', async () => {
+  const app = await startCase();
+  await advanceTo(125);
+  app.logEvent(ROSC);
+
+  app.undoLastEvent();
+
+  expect(app.audio.playedTones).toEqual(['cycle_end']);
 });

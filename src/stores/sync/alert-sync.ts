@@ -53,9 +53,8 @@ export function createAlertSync(stores: Stores): AlertSync {
       isAcknowledged: !missedAlerts.includes(alert),
     }));
     caseStore.getState().applyCommand(activeCase.id, recordFiredAlerts(firedAlerts));
-    // The epinephrine timer runs on during ROSC, so a deadline that passed then fires at a re-arrest.
-    const isRearrest =
-      previousSchedule.length === 0 && activeCase.events.at(-1)?.detail.type === 'rearrest';
-    signalAlerts(isRearrest ? dueAlerts : elapsedAlerts, nowMs);
+    // A deadline that passed after a ROSC or termination fires when a re-arrest or undo resumes CPR.
+    const hasCprResumed = previousSchedule.length === 0;
+    signalAlerts(hasCprResumed ? dueAlerts : elapsedAlerts, nowMs);
   };
 }
