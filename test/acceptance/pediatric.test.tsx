@@ -9,6 +9,7 @@ import {
   pressButton,
   pressTestId,
   resumeCase,
+  runInApp,
   selectOption,
   tapElement,
 } from '../app-driver';
@@ -203,6 +204,31 @@ test('entering the weight from the drug sheet keeps its route and time', async (
   await confirmSheet();
 
   expect(getTimelineRows()).toContain('00:30 14:00:30 Epinephrine 0.07 mg IO');
+});
+
+test('leaving the weight step returns to the shock sheet', async () => {
+  await resumeChildCase(null);
+  await pressTestId('log-shock');
+  await pressButton(/Enter weight/);
+
+  await pressButton('Back');
+
+  expect(screen.getByTestId('energy-input')).toHaveDisplayValue('');
+});
+
+test('Android back in the weight step keeps the route and time of the drug sheet', async () => {
+  const { backButton } = await resumeChildCase(null, [[90, { type: 'cycle' }]]);
+  await pressTestId('log-epinephrine');
+  await selectOption('IO');
+  await pressButton('Time: Now');
+  await enterText('Time', '14:00:30');
+  await pressButton(/Enter weight/);
+
+  await runInApp(() => backButton.emitPress());
+  await advanceTime(1);
+  await confirmSheet();
+
+  expect(getTimelineRows()).toContainEqual(expect.stringMatching(/^00:30 .*Epinephrine.* IO/));
 });
 
 test('a double tap that confirms the weight does not also log the dose', async () => {

@@ -32,12 +32,13 @@ function describeStartShift(shiftMs: number): string {
 
 interface PatientSheetProps {
   arrestCase: ArrestCase;
-  /** Set by a form that shows this sheet as a step. It is called in place of closing the sheet. */
+  /** Set by a form that shows this sheet as a step. They are called in place of closing the sheet. */
   onConfirmed?: (updatedCase: ArrestCase) => void;
+  onBack?: () => void;
 }
 
 /** Corrects the patient type, the weight and the start of the arrest during a case. */
-export function PatientSheet({ arrestCase, onConfirmed }: PatientSheetProps): ReactNode {
+export function PatientSheet({ arrestCase, onConfirmed, onBack }: PatientSheetProps): ReactNode {
   const { tryCommand } = useCaseActions(arrestCase.id);
   const { closeSheet } = useOverlays();
   const currentPatient = getPatient(arrestCase);
@@ -58,6 +59,7 @@ export function PatientSheet({ arrestCase, onConfirmed }: PatientSheetProps): Re
   return (
     <Sheet
       title="Patient"
+      onBack={onBack}
       isDirty={formState.isDirty || startInput.isDirty}
       confirmAction={{
         label: getConfirmLabel(patientForm.patient, currentPatient),

@@ -93,7 +93,15 @@ export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetPro
     setEnteringWeight(false);
   }
 
-  if (isEnteringWeight) return <PatientSheet arrestCase={priorCase} onConfirmed={applyWeight} />;
+  if (isEnteringWeight) {
+    return (
+      <PatientSheet
+        arrestCase={priorCase}
+        onConfirmed={applyWeight}
+        onBack={() => setEnteringWeight(false)}
+      />
+    );
+  }
   return (
     <EventSheet
       eventForm={eventForm}

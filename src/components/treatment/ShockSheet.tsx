@@ -70,7 +70,15 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
     setEnteringWeight(false);
   }
 
-  if (isEnteringWeight) return <PatientSheet arrestCase={priorCase} onConfirmed={applyWeight} />;
+  if (isEnteringWeight) {
+    return (
+      <PatientSheet
+        arrestCase={priorCase}
+        onConfirmed={applyWeight}
+        onBack={() => setEnteringWeight(false)}
+      />
+    );
+  }
   return (
     <EventSheet
       eventForm={eventForm}

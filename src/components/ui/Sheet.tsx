@@ -33,6 +33,8 @@ export interface SheetProps {
   isDirty?: boolean;
   /** Called when the user dismisses the sheet: by Cancel, the backdrop, a swipe or Android back. */
   onDismiss?: () => void;
+  /** Set by a step of a form. A dismissal then calls it and leaves the sheet open. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -44,6 +46,7 @@ export function Sheet({
   cancelLabel = 'Cancel',
   isDirty = false,
   onDismiss,
+  onBack,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -59,7 +62,8 @@ export function Sheet({
   }));
 
   function dismissSheet(): void {
-    if (closeSheet()) onDismiss?.();
+    if (onBack) onBack();
+    else if (closeSheet()) onDismiss?.();
   }
 
   function requestDismissal(): void {
@@ -126,7 +130,7 @@ export function Sheet({
             <View style={styles.footer}>
               <Button
                 variant="secondary"
-                label={cancelLabel}
+                label={onBack ? 'Back' : cancelLabel}
                 onPress={requestDismissal}
                 style={!confirmAction && styles.mainButton}
               />
