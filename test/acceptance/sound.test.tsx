@@ -110,6 +110,18 @@ describe('after 5 minutes in the background', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^Missed: rhythm check at 14:02:00/);
   });
 
+  test('a rhythm sheet that was already open lists them too', async () => {
+    const services = await startAdultCase();
+    await pressTestId('log-epinephrine');
+    await advanceTo(121);
+
+    await suspendApp(services, 130);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /^Missed: epinephrine reminder at 14:04:00/,
+    );
+  });
+
   test('one banner lists the missed alerts with their times', async () => {
     await returnFromBackground();
 

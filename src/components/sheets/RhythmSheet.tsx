@@ -17,6 +17,7 @@ import type { EventDetail, Rhythm } from '@/domain/case-event';
 import { getPatient } from '@/domain/case-queries';
 import { getCycleStartedAtMs } from '@/domain/timers';
 import { hasShockForRhythm } from '@/domain/treatment-queries';
+import { useActiveCase } from '@/hooks/useActiveCase';
 import { useCaseActions } from '@/hooks/useCaseActions';
 import { usePauseRemainingSec } from '@/hooks/useCaseTimers';
 import { useOverlays } from '@/hooks/useOverlays';
@@ -32,11 +33,6 @@ export function RhythmSheet({ arrestCase }: { arrestCase: ArrestCase }): ReactNo
   const { logNow } = useCaseActions(arrestCase.id);
   const { openSheet, closeSheet } = useOverlays();
   const { runLocked } = usePressLock();
-  const cycleStartedAtMs = getCycleStartedAtMs(arrestCase);
-  // This sheet opens on return to the app, where it covers the banner that lists them.
-  const missedAlerts = getMissedAlerts(arrestCase).filter(
-    ({ deadlineAtMs }) => deadlineAtMs > cycleStartedAtMs,
-  );
 
   function selectRhythm(rhythm: Rhythm): void {
     if (rhythm === 'organized') {
@@ -55,11 +51,19 @@ export function RhythmSheet({ arrestCase }: { arrestCase: ArrestCase }): ReactNo
 
   return (
     <RhythmCheckStep title="Rhythm check">
-      {missedAlerts.length > 0 && (
-        <FieldMessage color="critical" message={describeMissedAlerts(missedAlerts)} />
-      )}
+      <MissedAlerts sinceMs={getCycleStartedAtMs(arrestCase)} />
       <RhythmOptions onSelect={(rhythm) => runLocked(() => selectRhythm(rhythm))} />
     </RhythmCheckStep>
+  );
+}
+
+/** The sheet covers the banner that lists missed alerts, so it repeats those of its cycle. */
+function MissedAlerts({ sinceMs }: { sinceMs: number }): ReactNode {
+  const activeCase = useActiveCase();
+  if (!activeCase) return null;
+  const alerts = getMissedAlerts(activeCase).filter(({ deadlineAtMs }) => deadlineAtMs > sinceMs);
+  return (
+    alerts.length > 0 && <FieldMessage color="critical" message={describeMissedAlerts(alerts)} />
   );
 }
 
