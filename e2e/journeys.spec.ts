@@ -11,6 +11,7 @@ async function shockAtNextCheck(app) {
 }
 
 test('refractory VF with a re-arrest, from the start to Statistics', async ({ app }) => {
+  test.slow(true, 'Advances the clock through six cycles, one second at a time.');
   await app.startAdultCase();
 
   await test.step('five shocks, epinephrine and amiodarone', async () => {

@@ -41,10 +41,11 @@ export const LIVE_TOURS: Record<string, Tour> = {
     await inspectState('lidocaine-without-weight');
     await app.enterText('Weight in kilograms', '102.5');
     await app.pressButton('Time: Now');
-    await app.pressButton('−1 min');
+    const validTimeText = await app.getByTestId('time-input').inputValue();
+    await app.enterText('Time', '13:00:00');
     await app.pressTestId('sheet-confirm');
     await inspectState('time-error');
-    await app.pressButton('+1 min');
+    await app.enterText('Time', validTimeText);
     await app.pressTestId('sheet-confirm');
     await inspectState('both-antiarrhythmics');
     await app.pressButton('Restart cycle');
