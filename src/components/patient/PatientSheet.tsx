@@ -32,7 +32,7 @@ function describeStartShift(shiftMs: number): string {
 
 interface PatientSheetProps {
   arrestCase: ArrestCase;
-  /** Set by a form that shows this sheet as a step. They are called in place of closing the sheet. */
+  /** As a step of a form, the sheet calls `onConfirmed` or `onBack` in place of closing. */
   onConfirmed?: (updatedCase: ArrestCase) => void;
   onBack?: () => void;
 }
@@ -59,6 +59,7 @@ export function PatientSheet({ arrestCase, onConfirmed, onBack }: PatientSheetPr
   return (
     <Sheet
       title="Patient"
+      cancelLabel={onBack ? 'Back' : 'Cancel'}
       onBack={onBack}
       isDirty={formState.isDirty || startInput.isDirty}
       confirmAction={{

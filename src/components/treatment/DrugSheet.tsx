@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { PatientSheet } from '@/components/patient/PatientSheet';
 import { WeightBanner } from '@/components/patient/WeightBanner';
 import { EventSheet } from '@/components/sheets/EventSheet';
 import { FormField, LARGE_NUMBER_FIELD_PROPS, NUMBER_FIELD_PROPS } from '@/components/ui/FormField';
@@ -33,6 +31,7 @@ import { OtherDrugFields } from './OtherDrugFields';
 import { PriorDoses } from './PriorDoses';
 import { getConfirmLabel } from './confirm-label';
 import { TREATMENT_ICONS } from './treatment-icons';
+import { useWeightStep } from './useWeightStep';
 
 const DRUG_OPTIONS = createSegmentOptions({ ...DRUG_LABELS, other: 'Other' });
 const ROUTE_OPTIONS = createSegmentOptions(ROUTE_LABELS);
@@ -47,7 +46,6 @@ interface DrugSheetProps {
 export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetProps): ReactNode {
   const eventForm = useEventForm(arrestCase, event);
   const { priorCase, submitEvent } = eventForm;
-  const [isEnteringWeight, setEnteringWeight] = useState(false);
   const initialInput = event
     ? createLoggedDrugInput(priorCase, event.detail)
     : createDrugInput(priorCase, initialDrug);
@@ -87,21 +85,11 @@ export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetPro
     else submitEvent({ type: 'patient', patient }, detail);
   }
 
-  function applyWeight(updatedCase: ArrestCase): void {
-    eventForm.setArrestCase(updatedCase);
-    reset(createDrugInput(updatedCase, drug, route));
-    setEnteringWeight(false);
-  }
+  const { weightSheet, openWeightSheet } = useWeightStep(eventForm, (updatedCase) =>
+    reset(createDrugInput(updatedCase, drug, route)),
+  );
 
-  if (isEnteringWeight) {
-    return (
-      <PatientSheet
-        arrestCase={priorCase}
-        onConfirmed={applyWeight}
-        onBack={() => setEnteringWeight(false)}
-      />
-    );
-  }
+  if (weightSheet) return weightSheet;
   return (
     <EventSheet
       eventForm={eventForm}
@@ -148,7 +136,7 @@ export function DrugSheet({ arrestCase, drug: initialDrug, event }: DrugSheetPro
           />
           {!event && <PriorDoses arrestCase={arrestCase} drug={drug} />}
           {!event && doseText === '' && (
-            <WeightBanner arrestCase={priorCase} onPress={() => setEnteringWeight(true)} />
+            <WeightBanner arrestCase={priorCase} onPress={openWeightSheet} />
           )}
         </>
       )}

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { PatientSheet } from '@/components/patient/PatientSheet';
 import { WeightBanner } from '@/components/patient/WeightBanner';
 import { EventSheet } from '@/components/sheets/EventSheet';
 import { FieldMessage } from '@/components/ui/FieldMessage';
@@ -28,6 +27,7 @@ import { useStores } from '@/providers/AppProvider';
 
 import { SuggestionPanel } from './SuggestionPanel';
 import { getConfirmLabel } from './confirm-label';
+import { useWeightStep } from './useWeightStep';
 
 const shockFormSchema = z.object({ joules: energyInputSchema });
 
@@ -42,7 +42,6 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
   const eventForm = useEventForm(arrestCase, event);
   const { priorCase, submitEvent, timeInput } = eventForm;
   useRhythmTimeAtCycleEnd(timeInput, rhythmAtMs);
-  const [isEnteringWeight, setEnteringWeight] = useState(false);
   const { adultShockJoules } = useSettings().settings;
   const suggestion = suggestNextShock(priorCase, adultShockJoules);
   const presets = getEnergyPresets(getPatient(priorCase), adultShockJoules);
@@ -64,21 +63,11 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
     setValue('joules', formatInputValue(nextJoules), { shouldValidate: true });
   }
 
-  function applyWeight(updatedCase: ArrestCase): void {
-    eventForm.setArrestCase(updatedCase);
-    setEnergy(suggestNextShock(updatedCase, adultShockJoules).joules);
-    setEnteringWeight(false);
-  }
+  const { weightSheet, openWeightSheet } = useWeightStep(eventForm, (updatedCase) =>
+    setEnergy(suggestNextShock(updatedCase, adultShockJoules).joules),
+  );
 
-  if (isEnteringWeight) {
-    return (
-      <PatientSheet
-        arrestCase={priorCase}
-        onConfirmed={applyWeight}
-        onBack={() => setEnteringWeight(false)}
-      />
-    );
-  }
+  if (weightSheet) return weightSheet;
   return (
     <EventSheet
       eventForm={eventForm}
@@ -129,7 +118,7 @@ export function ShockSheet({ arrestCase, event, rhythmAtMs }: ShockSheetProps): 
         ]}
       />
       {!event && energyText === '' && (
-        <WeightBanner arrestCase={priorCase} onPress={() => setEnteringWeight(true)} />
+        <WeightBanner arrestCase={priorCase} onPress={openWeightSheet} />
       )}
     </EventSheet>
   );

@@ -130,7 +130,7 @@ export function Sheet({
             <View style={styles.footer}>
               <Button
                 variant="secondary"
-                label={onBack ? 'Back' : cancelLabel}
+                label={cancelLabel}
                 onPress={requestDismissal}
                 style={!confirmAction && styles.mainButton}
               />
