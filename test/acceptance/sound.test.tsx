@@ -90,6 +90,16 @@ describe('the metronome', () => {
   });
 });
 
+test('an open rhythm sheet lists an alert that is then missed in the background', async () => {
+  const services = await startAdultCase();
+  await pressTestId('log-epinephrine');
+  await advanceTo(121);
+
+  await suspendApp(services, 130);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Missed: epinephrine reminder at 14:04:00/);
+});
+
 describe('after 5 minutes in the background', () => {
   async function returnFromBackground() {
     const services = await startAdultCase();
@@ -108,18 +118,6 @@ describe('after 5 minutes in the background', () => {
     await returnFromBackground();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Missed: rhythm check at 14:02:00/);
-  });
-
-  test('a rhythm sheet that was already open lists them too', async () => {
-    const services = await startAdultCase();
-    await pressTestId('log-epinephrine');
-    await advanceTo(121);
-
-    await suspendApp(services, 130);
-
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      /^Missed: epinephrine reminder at 14:04:00/,
-    );
   });
 
   test('one banner lists the missed alerts with their times', async () => {
